@@ -1,0 +1,5 @@
+FIXED_CODE = "12345678"
+
+
+def get_fixed_code() -> str:
+    return FIXED_CODE
