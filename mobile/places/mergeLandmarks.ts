@@ -1,0 +1,31 @@
+import { hasName } from './searchNames';
+import type { SourcePlace } from './sourcePlace';
+import { createSpatialLookup } from './spatialLookup';
+
+const DUPLICATE_RADIUS_METERS = 3000;
+
+/**
+ * Combines both lists. A landmark replaces a nearby imported place that has its kind and one of its
+ * names, and inherits the aliases of that place.
+ */
+export function mergeLandmarks(
+  landmarks: SourcePlace[],
+  importedPlaces: SourcePlace[],
+): SourcePlace[] {
+  const findImportedPlaces = createSpatialLookup(importedPlaces);
+  const places = new Set(importedPlaces);
+  for (const landmark of landmarks) {
+    const duplicates = findImportedPlaces(landmark, DUPLICATE_RADIUS_METERS).filter(place =>
+      isDuplicate(place, landmark),
+    );
+    duplicates.forEach(duplicate => places.delete(duplicate));
+    places.add({ ...landmark, aliases: [landmark, ...duplicates].flatMap(place => place.aliases) });
+  }
+  return [...places];
+}
+
+function isDuplicate(place: SourcePlace, landmark: SourcePlace): boolean {
+  // GeoNames lists some sights, such as Times Square, as neighborhoods.
+  const isComparable = place.kind === landmark.kind || place.kind === 'neighborhood';
+  return isComparable && hasName(landmark, place.name);
+}
