@@ -1,7 +1,7 @@
-import { groupBy, orderBy, uniq, uniqBy } from 'lodash';
+import { groupBy, orderBy, sortBy, uniq, uniqBy } from 'lodash';
 
 import { getCellId } from '../src/geocoding/grid';
-import { encodeOffsetList, type OffsetList } from '../src/geocoding/offsetList';
+import { encodeIntegerList, type IntegerList } from '../src/geocoding/integerList';
 import { MAX_MATCHES_PER_PREFIX, type PlaceIndex } from '../src/geocoding/placeIndex';
 import { encodePlaceRecord, SEARCH_NAME_SEPARATOR } from '../src/geocoding/placeRecord';
 import { ALIAS_PREFIX_PENALTY } from '../src/geocoding/ranking';
@@ -17,6 +17,8 @@ interface Posting {
   place: SourcePlace;
 }
 
+const TOP_MATCH_COUNT = 48;
+
 export function encodePlaceIndex(places: SourcePlace[]): PlaceIndex {
   const regions = uniqBy(
     places.map(place => place.region),
@@ -24,30 +26,31 @@ export function encodePlaceIndex(places: SourcePlace[]): PlaceIndex {
   );
   const regionIndexes = new Map(regions.map((region, index) => [getRegionKey(region), index]));
   const placesByCellId = groupBy(orderBy(places, 'importance', 'desc'), getCellId);
+  const cellIds = sortBy(Object.keys(placesByCellId).map(Number));
 
   let records = '';
-  const cellRanges: PlaceIndex['cellRanges'] = {};
+  const cellOffsets = [0];
   const postings: Posting[] = [];
-  for (const [cellId, cellPlaces] of Object.entries(placesByCellId)) {
-    const cellStart = records.length;
-    for (const place of cellPlaces) {
+  for (const cellId of cellIds) {
+    for (const place of placesByCellId[cellId] ?? []) {
       const searchNames = getSearchNames(place).join(SEARCH_NAME_SEPARATOR);
       const regionIndex = regionIndexes.get(getRegionKey(place.region)) ?? -1;
       records += encodePlaceRecord({ ...place, regionIndex, searchNames });
       postings.push(...listPostings(place, searchNames, records.length - searchNames.length));
       records += '\n';
     }
-    cellRanges[Number(cellId)] = [cellStart, records.length];
+    cellOffsets.push(records.length);
   }
 
   const postingsByWeight = orderBy(postings, 'weight', 'desc');
   return {
     records,
-    cellRanges,
+    cellIds: encodeIntegerList(cellIds),
+    cellOffsets: encodeIntegerList(cellOffsets),
     wordOffsets: encodePostings(orderBy(postingsByWeight, 'word')),
     topWordOffsets: Object.fromEntries(listTopWordOffsets(postingsByWeight, 1)),
     regions: regions.map(({ label, names }) => ({
-      label,
+      encodedLabel: encodeURI(label),
       searchWords: uniq(names.flatMap(splitSearchWords)).join(' '),
     })),
   };
@@ -67,19 +70,19 @@ function listPostings(place: SourcePlace, searchNames: string, baseOffset: numbe
 }
 
 /** Lists the first `postings` of each too-frequent prefix of `prefixLength` or more characters. */
-function listTopWordOffsets(postings: Posting[], prefixLength: number): [string, OffsetList][] {
+function listTopWordOffsets(postings: Posting[], prefixLength: number): [string, IntegerList][] {
   const postingsByPrefix = groupBy(postings, ({ word }) => {
     const characters = [...decodeURIComponent(word)].slice(0, prefixLength);
     return characters.length === prefixLength ? encodeURIComponent(characters.join('')) : '';
   });
   return Object.entries(postingsByPrefix)
     .filter(([prefix, matches]) => prefix !== '' && matches.length > MAX_MATCHES_PER_PREFIX)
-    .flatMap(([prefix, matches]): [string, OffsetList][] => [
-      [prefix, encodePostings(uniqBy(matches, 'place').slice(0, MAX_MATCHES_PER_PREFIX))],
+    .flatMap(([prefix, matches]): [string, IntegerList][] => [
+      [prefix, encodePostings(uniqBy(matches, 'place').slice(0, TOP_MATCH_COUNT))],
       ...listTopWordOffsets(matches, prefixLength + 1),
     ]);
 }
 
-function encodePostings(postings: Posting[]): OffsetList {
-  return encodeOffsetList(postings.map(posting => posting.offset));
+function encodePostings(postings: Posting[]): IntegerList {
+  return encodeIntegerList(postings.map(posting => posting.offset));
 }

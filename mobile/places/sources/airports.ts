@@ -34,12 +34,16 @@ export function readAirports(findTowns: SpatialLookup<Town>): SourcePlace[] {
       const point = { lat: airport.latitude_deg, lng: airport.longitude_deg };
       const city = findServedCity(airport, findTowns(point, SERVED_CITY_RADIUS_METERS));
       // Upper-case keywords are former codes, or codes of the whole city.
-      const keywords = airport.keywords.split(/, */).filter(word => !/^[A-Z\d]*$/.test(word));
+      const keywords = airport.keywords.split(/, */).filter(keyword => !/^[A-Z\d]*$/.test(keyword));
+      const otherNames = [city?.name ?? airport.municipality, ...keywords];
       const isLarge = airport.type === 'large_airport';
       return {
         ...point,
         name: `${airport.name.replace(/ \(.*\)$/, '')} (${airport.iata_code})`,
-        aliases: [airport.iata_code, `${city?.name ?? airport.municipality} Airport`, ...keywords],
+        aliases: [
+          airport.iata_code,
+          ...otherNames.map(name => name.replace(/(?: Airport)?$/, ' Airport')),
+        ],
         kind: 'airport',
         importance: isLarge ? LARGE_AIRPORT_IMPORTANCE : MEDIUM_AIRPORT_IMPORTANCE,
         region: city ? getCityRegion(city) : getCountryRegion(airport.iso_country),

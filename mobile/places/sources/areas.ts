@@ -1,7 +1,6 @@
 import { groupBy, maxBy, meanBy, minBy, sumBy } from 'lodash';
 
 import { getDistanceMeters } from '../../src/domain/geo';
-import { hasName } from '../searchNames';
 import type { SourcePlace } from '../sourcePlace';
 import type { Town } from './geonames';
 import { getCountryNames, getCountryRegion, getDivisionName } from './regions';
@@ -11,12 +10,12 @@ const COUNTRY_IMPORTANCE = 64;
 /** A division ranks below a city of the same population. */
 const DIVISION_PENALTY = 12;
 
-/** Lists each country at its capital. */
+/** Lists each country at its capital, except for city-states. */
 export function listCountries(towns: Town[]): SourcePlace[] {
   return Object.entries(groupBy(towns, 'countryCode')).flatMap(([countryCode, countryTowns]) => {
     const [name, ...aliases] = getCountryNames(countryCode);
     const capital = countryTowns.find(isCapital) ?? maxBy(countryTowns, 'population');
-    if (!name || !capital) {
+    if (!name || !capital || capital.name === name) {
       return [];
     }
     return {
@@ -38,7 +37,7 @@ export function listDivisions(towns: Town[]): SourcePlace[] {
     const centralTown = minBy(divisionTowns, town => getDistanceMeters(centroid, town));
     const mainCity = maxBy(divisionTowns, 'population');
     const name = mainCity && getDivisionName(mainCity);
-    if (!name || !centralTown || name.includes(mainCity.name) || hasName(mainCity, name)) {
+    if (!name || !centralTown || name.includes(mainCity.name) || mainCity.name.includes(name)) {
       return [];
     }
     return {

@@ -39,7 +39,8 @@ const rowSchema = z
     population: z.coerce.number().default(0),
   })
   .transform((row): Town => ({
-    name: row.name,
+    // "-shi" is the Japanese suffix for a municipality.
+    name: row.name.replace(/-shi$/, ''),
     lat: row.lat,
     lng: row.lng,
     aliases: row.aliases.split(',').filter(isProperName),

@@ -8,10 +8,10 @@ import { getCityRegion, getDivisionRegion } from './regions';
 import { findEnclosingCity, getImportance } from './towns';
 
 const TOWN_RADIUS_METERS = 20_000;
-const RURAL_STATION_IMPORTANCE = 26;
-/** How far a station ranks below its city. */
-const MAIN_STATION_PENALTY = 10;
-const OTHER_STATION_PENALTY = 22;
+const RURAL_STATION_IMPORTANCE = 28;
+const URBAN_STATION_IMPORTANCE = 40;
+/** How far a main station ranks below its city. */
+const MAIN_STATION_PENALTY = 8;
 
 const STATION_WORD_PATTERN = /station|stazione|stasjon|estaci|bahnhof|\bgare\b|nádraží/i;
 
@@ -50,7 +50,6 @@ function convertStation(station: Station, findTowns: SpatialLookup<Town>): Sourc
   const name = station.name
     .replace(/\bHbf\b/, 'Hauptbahnhof')
     .replace(/hl\. ?n\./, 'hlavní nádraží');
-  const penalty = station.is_main_station ? MAIN_STATION_PENALTY : OTHER_STATION_PENALTY;
   return {
     ...point,
     name: STATION_WORD_PATTERN.test(name) ? name : `${name} Station`,
@@ -59,7 +58,13 @@ function convertStation(station: Station, findTowns: SpatialLookup<Town>): Sourc
       ...(city && station.is_main_station ? [`${city.name} Main Station`] : []),
     ],
     kind: 'station',
-    importance: city ? getImportance(city.population) - penalty : RURAL_STATION_IMPORTANCE,
+    importance: city ? getUrbanImportance(station, city) : RURAL_STATION_IMPORTANCE,
     region: city ? getCityRegion(city) : getDivisionRegion(towns[0]),
   };
+}
+
+function getUrbanImportance(station: Station, city: Town): number {
+  return station.is_main_station
+    ? getImportance(city.population) - MAIN_STATION_PENALTY
+    : URBAN_STATION_IMPORTANCE;
 }

@@ -1,7 +1,7 @@
 import type { GeoPoint } from '../domain/geo';
 import type { Place } from './geocoder';
 import { getCellIdsAround } from './grid';
-import { countOffsets, getOffset, type OffsetList } from './offsetList';
+import { countIntegers, findLowerBound, getInteger, type IntegerList } from './integerList';
 import { decodePlaceRecord, type PlaceRecord } from './placeRecord';
 
 /**
@@ -11,23 +11,30 @@ import { decodePlaceRecord, type PlaceRecord } from './placeRecord';
 export interface PlaceIndex {
   /** One encoded `PlaceRecord` per line, by grid cell and then by descending importance. */
   records: string;
-  /** The range of `records` that each non-empty grid cell occupies. */
-  cellRanges: Record<number, [start: number, end: number]>;
+  /** The IDs of the non-empty grid cells, ascending. */
+  cellIds: IntegerList;
+  /** The offset in `records` of each cell in `cellIds`, then the length of `records`. */
+  cellOffsets: IntegerList;
   /** The offset in `records` of every search word, by word and then by descending importance. */
-  wordOffsets: OffsetList;
+  wordOffsets: IntegerList;
   /** The most important matches of each prefix that has more than `MAX_MATCHES_PER_PREFIX`. */
-  topWordOffsets: Record<string, OffsetList>;
-  regions: { label: string; searchWords: string }[];
+  topWordOffsets: Record<string, IntegerList>;
+  regions: { encodedLabel: string; searchWords: string }[];
 }
 
-export const MAX_MATCHES_PER_PREFIX = 32;
+export const MAX_MATCHES_PER_PREFIX = 128;
 const MAX_MATCHES_PER_CELL = 8;
 
 /** Returns the offsets of the best words that start with `prefix`. Their number is bounded. */
 export function findWordOffsets(index: PlaceIndex, prefix: string): number[] {
-  const topOffsets = Object.hasOwn(index.topWordOffsets, prefix) && index.topWordOffsets[prefix];
+  const { records, wordOffsets, topWordOffsets } = index;
+  const firstPosition = findLowerBound(
+    wordOffsets,
+    offset => records.slice(offset, offset + prefix.length) < prefix,
+  );
+  const topOffsets = Object.hasOwn(topWordOffsets, prefix) && topWordOffsets[prefix];
   return [
-    ...takeMatchingOffsets(index, index.wordOffsets, findLowerBound(index, prefix), prefix),
+    ...takeMatchingOffsets(index, wordOffsets, firstPosition, prefix),
     ...(topOffsets ? takeMatchingOffsets(index, topOffsets, 0, prefix) : []),
   ];
 }
@@ -39,7 +46,7 @@ export function findNearbyPhraseOffsets(
   center: GeoPoint,
   radiusMeters: number,
 ): number[] {
-  return getCellRanges(index, center, radiusMeters).flatMap(([start, end]) => {
+  return getCellRanges(index, center, radiusMeters).flatMap(({ start, end }) => {
     const cellRecords = index.records.slice(start, end);
     const offsets: number[] = [];
     let offset = cellRecords.indexOf(` ${phrase}`);
@@ -66,47 +73,39 @@ export function readRecordsAround(
   radiusMeters: number,
 ): PlaceRecord[] {
   return getCellRanges(index, center, radiusMeters)
-    .flatMap(([start, end]) => index.records.slice(start, end - 1).split('\n'))
+    .flatMap(({ start, end }) => index.records.slice(start, end - 1).split('\n'))
     .map(decodePlaceRecord);
 }
 
 export function convertToPlace(index: PlaceIndex, record: PlaceRecord): Place {
   const { name, lat, lng, kind, regionIndex } = record;
-  return { name, lat, lng, kind, region: index.regions[regionIndex]?.label ?? '' };
+  const region = decodeURI(index.regions[regionIndex]?.encodedLabel ?? '');
+  return { name, lat, lng, kind, region };
 }
 
-function getCellRanges(index: PlaceIndex, center: GeoPoint, radiusMeters: number) {
-  return getCellIdsAround(center, radiusMeters)
-    .map(cellId => index.cellRanges[cellId])
-    .filter(range => range !== undefined);
-}
-
-/** Returns the first position in `wordOffsets` whose word does not sort before `prefix`. */
-function findLowerBound({ records, wordOffsets }: PlaceIndex, prefix: string): number {
-  let low = 0;
-  let high = countOffsets(wordOffsets);
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    const offset = getOffset(wordOffsets, middle);
-    if (records.slice(offset, offset + prefix.length) < prefix) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
+function getCellRanges(
+  { cellIds, cellOffsets }: PlaceIndex,
+  center: GeoPoint,
+  radiusMeters: number,
+): { start: number; end: number }[] {
+  return getCellIdsAround(center, radiusMeters).flatMap(cellId => {
+    const position = findLowerBound(cellIds, otherCellId => otherCellId < cellId);
+    return getInteger(cellIds, position) === cellId
+      ? { start: getInteger(cellOffsets, position), end: getInteger(cellOffsets, position + 1) }
+      : [];
+  });
 }
 
 function takeMatchingOffsets(
   { records }: PlaceIndex,
-  list: OffsetList,
+  list: IntegerList,
   start: number,
   prefix: string,
 ): number[] {
-  const end = Math.min(start + MAX_MATCHES_PER_PREFIX, countOffsets(list));
+  const end = Math.min(start + MAX_MATCHES_PER_PREFIX, countIntegers(list));
   const offsets: number[] = [];
   for (let position = start; position < end; position++) {
-    const offset = getOffset(list, position);
+    const offset = getInteger(list, position);
     if (!records.startsWith(prefix, offset)) {
       break;
     }

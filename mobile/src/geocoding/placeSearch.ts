@@ -56,8 +56,11 @@ function findCandidates(
   const offsets = words
     .filter((word, position) => position === 0 || !isStopWord(word))
     .flatMap(word => findWordOffsets(index, word));
-  const nearbyOffsets = referencePoint
-    ? findNearbyPhraseOffsets(index, words.join(' '), referencePoint, NEARBY_RADIUS_METERS)
-    : [];
+  // The last word alone finds the nearby matches of a query such as "train station".
+  const nearbyOffsets = [...new Set([words.join(' '), ...words.slice(-1)])].flatMap(phrase =>
+    referencePoint
+      ? findNearbyPhraseOffsets(index, phrase, referencePoint, NEARBY_RADIUS_METERS)
+      : [],
+  );
   return readRecordsAt(index, [...offsets, ...nearbyOffsets]);
 }

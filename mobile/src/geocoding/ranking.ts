@@ -15,6 +15,7 @@ const WORD_SCORES = {
 };
 const EXACT_NAME_SCORE = 14;
 const NAME_START_SCORE = 7;
+const MAX_SHORT_QUERY_LENGTH = 3;
 
 /** How much lower a prefix of an alias scores than a prefix of the displayed name. */
 export const ALIAS_PREFIX_PENALTY = WORD_SCORES.namePrefix - WORD_SCORES.aliasPrefix;
@@ -34,10 +35,11 @@ export function scoreTextMatch(
   regionWords: string,
 ): number | null {
   const names = `| ${record.searchNames} |`;
+  const isShortQuery = words.join(' ').length <= MAX_SHORT_QUERY_LENGTH;
   let score = 0;
   let namePhrase = '|';
   for (const word of words) {
-    const match = matchWord(word, record.kind, names, ` ${regionWords} `);
+    const match = matchWord(word, record.kind, names, ` ${regionWords} `, isShortQuery);
     if (match === null) {
       return null;
     }
@@ -61,11 +63,21 @@ export function scoreProximity(point: GeoPoint, referencePoint: GeoPoint): numbe
   return Math.max(0, SCORE_PER_TENFOLD_DISTANCE * Math.log10(FAR_DISTANCE_METERS / distance));
 }
 
-function matchWord(word: string, kind: PlaceKind, names: string, region: string): WordMatch | null {
+function matchWord(
+  word: string,
+  kind: PlaceKind,
+  names: string,
+  region: string,
+  isShortQuery: boolean,
+): WordMatch | null {
   const aliasesOffset = names.indexOf('|', 1);
   const wordOffset = names.indexOf(` ${word} `);
-  if (wordOffset !== -1) {
-    return wordOffset < aliasesOffset ? 'nameWord' : 'aliasWord';
+  if (wordOffset !== -1 && wordOffset < aliasesOffset) {
+    return 'nameWord';
+  }
+  // On its own, "lo" is the start of "London" and not a word of Cairo's alias "Lo Caire".
+  if (isShortQuery ? names.includes(`| ${word} |`) : wordOffset !== -1) {
+    return 'aliasWord';
   }
   const prefixOffset = names.indexOf(` ${word}`);
   if (prefixOffset !== -1 && prefixOffset < aliasesOffset) {
