@@ -5,10 +5,11 @@ import { readPackageData } from '../dataFiles';
 import { getSearchName } from '../searchNames';
 import type { SourcePlace } from '../sourcePlace';
 import type { SpatialLookup } from '../spatialLookup';
+import { selectLocalAliases } from './aliases';
 import type { Town } from './geonames';
 import { getCityRegion, getCountryRegion } from './regions';
 
-const LARGE_AIRPORT_IMPORTANCE = 54;
+const LARGE_AIRPORT_IMPORTANCE = 52;
 const MEDIUM_AIRPORT_IMPORTANCE = 42;
 const SERVED_CITY_RADIUS_METERS = 70_000;
 
@@ -43,6 +44,8 @@ export function readAirports(findTowns: SpatialLookup<Town>): SourcePlace[] {
         aliases: [
           airport.iata_code,
           ...otherNames.map(name => name.replace(/(?: Airport)?$/, ' Airport')),
+          // One alias with every word, so that "Flughafen Wien" matches but "Wien" is no exact name.
+          city && isLarge ? [airport.iata_code, ...selectLocalAliases(city)].join(' ') : '',
         ],
         kind: 'airport',
         importance: isLarge ? LARGE_AIRPORT_IMPORTANCE : MEDIUM_AIRPORT_IMPORTANCE,

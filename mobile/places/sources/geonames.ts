@@ -20,6 +20,8 @@ export interface Town extends GeoPoint {
   population: number;
   /** The city that the town is a part of. */
   parentCity?: Town;
+  /** The names of the town's largest parts, such as "Brooklyn". */
+  boroughNames: string[];
 }
 
 const DUMP_COLUMNS =
@@ -48,6 +50,7 @@ const rowSchema = z
     countryCode: row.country,
     divisionCode: `${row.country}.${row.admin1}`,
     population: row.population,
+    boroughNames: [],
   }));
 
 /** Reads the full dump, then adds what only the newer extract has, without population or aliases. */

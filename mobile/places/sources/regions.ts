@@ -42,7 +42,12 @@ export function getDivisionRegion(town: Town): Region {
 /** Returns the region of a place inside `city`, as in "Austin, United States". */
 export const getCityRegion = memoize((city: Town): Region => ({
   label: formatLabel([city.name, getCountryNames(city.countryCode)[0]]),
-  names: [city.name, ...selectLocalAliases(city), ...getDivisionRegion(city).names],
+  names: [
+    city.name,
+    ...selectLocalAliases(city),
+    ...city.boroughNames,
+    ...getDivisionRegion(city).names,
+  ],
 }));
 
 function formatLabel(names: (string | undefined)[]): string {

@@ -7,6 +7,7 @@ import type { Town } from './geonames';
 import { getCityRegion, getDivisionRegion } from './regions';
 
 const MIN_PARENT_POPULATION = 50_000;
+const MIN_BOROUGH_POPULATION = 200_000;
 const DEFAULT_POPULATION = 1000;
 const CAPITAL_BONUS = 4;
 const DESTINATION_BONUS = 3;
@@ -17,7 +18,7 @@ const MIN_DESTINATION_IMPORTANCE = 56;
 const CORE_RADIUS_FACTOR = 4;
 const URBAN_RADIUS_FACTOR = 10;
 
-/** Sets `parentCity` on the towns that lie within a larger city of their division. */
+/** Sets `parentCity` and `boroughNames` where a town lies within a larger city of its division. */
 export function linkParentCities(towns: Town[]): Town[] {
   const townsByDivision = groupBy(orderBy(towns, 'population', 'desc'), 'divisionCode');
   return Object.values(townsByDivision).flatMap(divisionTowns => {
@@ -27,6 +28,9 @@ export function linkParentCities(towns: Town[]): Town[] {
       const radiusFactor = mayBeDistrict ? URBAN_RADIUS_FACTOR : CORE_RADIUS_FACTOR;
       const parentCity = findEnclosingCity(town, cities, radiusFactor);
       if (parentCity && !isCapital(town)) {
+        if (town.population >= MIN_BOROUGH_POPULATION) {
+          parentCity.boroughNames.push(town.name);
+        }
         return { ...town, parentCity };
       }
       if (town.population >= MIN_PARENT_POPULATION) {
