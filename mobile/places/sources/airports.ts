@@ -13,6 +13,9 @@ const LARGE_AIRPORT_IMPORTANCE = 52;
 const MEDIUM_AIRPORT_IMPORTANCE = 42;
 const SERVED_CITY_RADIUS_METERS = 70_000;
 
+/** The word for "airport" in countries whose language joins it to the name of the city. */
+const AIRPORT_SUFFIXES: Record<string, string> = { CN: '机场', JP: '空港', KR: '공항', TW: '機場' };
+
 const airportSchema = z.object({
   name: z.string(),
   type: z.string(),
@@ -33,25 +36,42 @@ export function readAirports(findTowns: SpatialLookup<Town>): SourcePlace[] {
     .filter(airport => airport.iata_code !== '' && airport.scheduled_service === 'yes')
     .map(airport => {
       const point = { lat: airport.latitude_deg, lng: airport.longitude_deg };
-      const city = findServedCity(airport, findTowns(point, SERVED_CITY_RADIUS_METERS));
-      // Upper-case keywords are former codes, or codes of the whole city.
-      const keywords = airport.keywords.split(/, */).filter(keyword => !/^[A-Z\d]*$/.test(keyword));
-      const otherNames = [city?.name ?? airport.municipality, ...keywords];
+      const towns = findTowns(point, SERVED_CITY_RADIUS_METERS);
+      const city = findServedCity(airport, towns);
       const isLarge = airport.type === 'large_airport';
       return {
         ...point,
         name: `${airport.name.replace(/ \(.*\)$/, '')} (${airport.iata_code})`,
         aliases: [
-          airport.iata_code,
-          ...otherNames.map(name => name.replace(/(?: Airport)?$/, ' Airport')),
-          // One alias with every word, so that "Flughafen Wien" matches but "Wien" is no exact name.
-          city && isLarge ? [airport.iata_code, ...selectLocalAliases(city)].join(' ') : '',
+          ...listAliases(airport, city),
+          ...(city && isLarge ? listInformalAliases(airport, city, towns) : []),
         ],
         kind: 'airport',
         importance: isLarge ? LARGE_AIRPORT_IMPORTANCE : MEDIUM_AIRPORT_IMPORTANCE,
         region: city ? getCityRegion(city) : getCountryRegion(airport.iso_country),
       };
     });
+}
+
+function listAliases(airport: Airport, city: Town | undefined): string[] {
+  // Upper-case keywords are former codes, or codes of the whole city.
+  const keywords = airport.keywords.split(/, */).filter(keyword => !/^[A-Z\d]*$/.test(keyword));
+  const names = [city?.name ?? airport.municipality, ...keywords];
+  // The suffix keeps a query for the city from being an exact name of its airport.
+  return [airport.iata_code, ...names.map(name => name.replace(/(?: Airport)?$/, ' Airport'))];
+}
+
+/** Covers queries such as "KLIA", "Tullamarine", "Flughafen Wien" and "福岡空港". */
+function listInformalAliases(airport: Airport, city: Town, towns: Town[]): string[] {
+  const initials = airport.name.replace(/[^A-Z]/g, '');
+  const cityNames = selectLocalAliases(city);
+  const nearestTownNames = towns.slice(0, 2).map(town => town.name);
+  const suffix = AIRPORT_SUFFIXES[airport.iso_country];
+  return [
+    initials.length > airport.iata_code.length ? initials : '',
+    [airport.iata_code, ...nearestTownNames, ...cityNames].join(' '),
+    ...(suffix ? cityNames.filter(name => !/[a-z]/i.test(name)).map(name => name + suffix) : []),
+  ];
 }
 
 /** Returns the largest of `towns` that the airport's name or municipality mentions. */

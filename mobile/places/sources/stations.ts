@@ -13,6 +13,7 @@ const URBAN_STATION_IMPORTANCE = 40;
 /** How far a main station ranks below its city. */
 const MAIN_STATION_PENALTY = 8;
 
+const BUS_STOP_PATTERN = /\b(?:bus|buss?terminal|coach|ZOB)\b|autobus|routière/i;
 const STATION_WORD_PATTERN = /station|stazione|stasjon|estaci|bahnhof|\bgare\b|nádraží/i;
 
 /** Reads the European railway stations, without the bus stops that the source also lists. */
@@ -30,7 +31,8 @@ function isRailwayStation(stop: Station): boolean {
   const hasRailCarrier =
     stop.db_is_enabled || stop.obb_is_enabled || stop.renfe_is_enabled || stop.entur_is_enabled;
   const isRailway = stop.uic !== undefined || stop.is_main_station || hasRailCarrier;
-  return isRailway && stop.is_suggestable && !stop.is_city && stop.latitude !== undefined;
+  const isListed = stop.is_suggestable && !stop.is_city && stop.latitude !== undefined;
+  return isListed && isRailway && !BUS_STOP_PATTERN.test(stop.name);
 }
 
 function getPositionKey(station: Station): string {

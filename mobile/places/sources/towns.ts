@@ -10,7 +10,7 @@ const MIN_PARENT_POPULATION = 50_000;
 const MIN_BOROUGH_POPULATION = 200_000;
 const DEFAULT_POPULATION = 1000;
 const CAPITAL_BONUS = 4;
-const DESTINATION_BONUS = 3;
+const DESTINATION_BONUS = 5;
 /** A village with landmarks, such as Hallstatt, ranks like a large city. */
 const MIN_DESTINATION_IMPORTANCE = 56;
 
