@@ -20,7 +20,7 @@ async function buildPlaceIndex(): Promise<void> {
   const destinations = new Set(landmarks.map(landmark => landmark.town));
 
   const places = mergeLandmarks(
-    landmarks.map(({ row, town }) => convertLandmark(row, town)),
+    landmarks.map(({ row, town }) => convertLandmark(row, town, findTowns)),
     [
       ...listCountries(towns),
       ...listDivisions(towns),

@@ -11,6 +11,9 @@ import { getCityRegion, getCountryRegion } from './regions';
 
 const LARGE_AIRPORT_IMPORTANCE = 52;
 const MEDIUM_AIRPORT_IMPORTANCE = 42;
+const MIN_MAJOR_CITY_POPULATION = 300_000;
+const ADJACENT_TOWN_RADIUS_METERS = 8000;
+const MAX_ADJACENT_TOWN_COUNT = 8;
 const SERVED_CITY_RADIUS_METERS = 70_000;
 
 /** The word for "airport" in countries whose language joins it to the name of the city. */
@@ -44,7 +47,9 @@ export function readAirports(findTowns: SpatialLookup<Town>): SourcePlace[] {
         name: `${airport.name.replace(/ \(.*\)$/, '')} (${airport.iata_code})`,
         aliases: [
           ...listAliases(airport, city),
-          ...(city && isLarge ? listInformalAliases(airport, city, towns) : []),
+          ...(city && (isLarge || city.population >= MIN_MAJOR_CITY_POPULATION)
+            ? listInformalAliases(airport, city, findTowns(point, ADJACENT_TOWN_RADIUS_METERS))
+            : []),
         ],
         kind: 'airport',
         importance: isLarge ? LARGE_AIRPORT_IMPORTANCE : MEDIUM_AIRPORT_IMPORTANCE,
@@ -62,14 +67,14 @@ function listAliases(airport: Airport, city: Town | undefined): string[] {
 }
 
 /** Covers queries such as "KLIA", "Tullamarine", "Flughafen Wien" and "福岡空港". */
-function listInformalAliases(airport: Airport, city: Town, towns: Town[]): string[] {
+function listInformalAliases(airport: Airport, city: Town, adjacentTowns: Town[]): string[] {
   const initials = airport.name.replace(/[^A-Z]/g, '');
   const cityNames = selectLocalAliases(city);
-  const nearestTownNames = towns.slice(0, 2).map(town => town.name);
+  const townNames = adjacentTowns.slice(0, MAX_ADJACENT_TOWN_COUNT).map(town => town.name);
   const suffix = AIRPORT_SUFFIXES[airport.iso_country];
   return [
     initials.length > airport.iata_code.length ? initials : '',
-    [airport.iata_code, ...nearestTownNames, ...cityNames].join(' '),
+    [airport.iata_code, ...townNames, ...cityNames].join(' '),
     ...(suffix ? cityNames.filter(name => !/[a-z]/i.test(name)).map(name => name + suffix) : []),
   ];
 }

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { maxBy } from 'lodash';
+import { maxBy, union } from 'lodash';
 import { z } from 'zod';
 
 import { getDistanceMeters } from '../../src/domain/geo';
@@ -64,12 +64,19 @@ export function findLandmarkTown(landmark: Landmark, findTowns: SpatialLookup<To
   return town;
 }
 
-export function convertLandmark(landmark: Landmark, town: Town): SourcePlace {
+export function convertLandmark(
+  landmark: Landmark,
+  town: Town,
+  findTowns: SpatialLookup<Town>,
+): SourcePlace {
   const { name, lat, lng, kind } = landmark;
   const isInTown =
     kind !== 'region' &&
     kind !== 'city' &&
     getDistanceMeters(landmark, town) <= DEFAULT_MAX_DISTANCE_METERS;
+  const region = isInTown ? getCityRegion(town) : getDivisionRegion(town);
+  // A query may name the large city nearby, as "Vatican Museums Rome" does.
+  const largestCity = maxBy(findTowns(landmark, DEFAULT_MAX_DISTANCE_METERS), 'population') ?? town;
   return {
     name,
     aliases: landmark.aliases?.split(';') ?? [],
@@ -77,6 +84,6 @@ export function convertLandmark(landmark: Landmark, town: Town): SourcePlace {
     lng,
     kind,
     importance: BASE_IMPORTANCE + CITY_IMPORTANCE_WEIGHT * getImportance(town.population),
-    region: isInTown ? getCityRegion(town) : getDivisionRegion(town),
+    region: { ...region, names: union(region.names, [town.name, largestCity.name]) },
   };
 }

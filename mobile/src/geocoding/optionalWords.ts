@@ -12,7 +12,8 @@ const KIND_WORDS: Record<PlaceKind, string> = {
   neighborhood: 'neighborhood neighbourhood district quarter area barrio bairro quartier',
   airport:
     'airport international intl terminal 1 2 3 4 5 t1 t2 t3 t4 t5 aeroport aeroporto aeropuerto flughafen',
-  station: 'station train railway main central terminal gare stazione estacion estacao bahnhof',
+  station:
+    'station train railway amtrak eurostar shinkansen main central terminal gare stazione estacion estacao bahnhof',
   landmark:
     'temple shrine church cathedral basilica mosque monastery palace castle fortress tower building square street statue monument memorial museum ruins',
   museum: 'museum gallery art museo musee museu',
