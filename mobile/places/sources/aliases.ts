@@ -6,7 +6,6 @@ const MIN_POPULATION_FOR_LATIN_ALIASES = 20_000;
 const MIN_POPULATION_FOR_INITIALS = 800_000;
 
 const LATIN_PATTERN = /^[\p{Script=Latin}\P{L}]+$/u;
-const WIDELY_USED_SCRIPT_PATTERN = createScriptPattern(['Cyrl', 'Arab', 'Hani', 'Kana', 'Hang']);
 
 /** The Unicode scripts of the ISO 15924 codes that are not Unicode scripts themselves. */
 const UNICODE_SCRIPTS: Record<string, string[]> = {
@@ -18,7 +17,8 @@ const UNICODE_SCRIPTS: Record<string, string[]> = {
 
 const getLocalScriptPattern = memoize((countryCode: string): RegExp => {
   const { script = 'Latn' } = new Intl.Locale('und', { region: countryCode }).maximize();
-  return createScriptPattern(UNICODE_SCRIPTS[script] ?? [script]);
+  const unicodeScripts = UNICODE_SCRIPTS[script] ?? [script];
+  return new RegExp(unicodeScripts.map(name => `\\p{Script=${name}}`).join('|'), 'u');
 });
 
 /** Selects a name in the local script for any town, and more names the larger the town is. */
@@ -31,15 +31,4 @@ export function selectLocalAliases(town: Town): string[] {
   const initials = town.name.match(/(?<=^| )[A-Z]/g) ?? [];
   const isKnownByInitials = town.population >= MIN_POPULATION_FOR_INITIALS && initials.length > 1;
   return isKnownByInitials ? [...aliases, initials.join('')] : aliases;
-}
-
-/** Selects the names that visitors from abroad use for a town. */
-export function selectForeignAliases(town: Town): string[] {
-  return town.aliases.filter(
-    alias => LATIN_PATTERN.test(alias) || WIDELY_USED_SCRIPT_PATTERN.test(alias),
-  );
-}
-
-function createScriptPattern(scripts: string[]): RegExp {
-  return new RegExp(scripts.map(script => `\\p{Script=${script}}`).join('|'), 'u');
 }

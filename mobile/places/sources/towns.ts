@@ -2,7 +2,7 @@ import { groupBy, minBy, orderBy } from 'lodash';
 
 import { type GeoPoint, getDistanceMeters } from '../../src/domain/geo';
 import type { SourcePlace } from '../sourcePlace';
-import { selectForeignAliases, selectLocalAliases } from './aliases';
+import { selectLocalAliases } from './aliases';
 import type { Town } from './geonames';
 import { getCityRegion, getDivisionRegion } from './regions';
 
@@ -57,7 +57,7 @@ export function findEnclosingCity(
 /** @param isDestination - Whether the landmark list has an entry in `town`. */
 export function convertTown(town: Town, isDestination: boolean): SourcePlace {
   const importance = getImportance(town.population) + (isCapital(town) ? CAPITAL_BONUS : 0);
-  const foreignAliases = isDestination || isCapital(town) ? selectForeignAliases(town) : [];
+  const foreignAliases = isDestination || isCapital(town) ? town.aliases : [];
   return {
     name: town.name,
     aliases: [...selectLocalAliases(town), ...foreignAliases],
