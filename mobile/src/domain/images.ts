@@ -1,0 +1,8 @@
+import type { TripDocument } from './tripDocument';
+
+/** Lists the image files that the trip's blocks and stored conflict versions refer to. */
+export function listImageFileNames({ blocks, sync }: TripDocument): string[] {
+  return [...blocks, ...sync.conflicts].flatMap(block =>
+    block.kind === 'image' ? (block.payload.localUri ?? []) : [],
+  );
+}
