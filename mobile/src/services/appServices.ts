@@ -1,0 +1,39 @@
+import type { ComponentType } from 'react';
+
+import type { DeviceLocale } from '../domain/formatting';
+import type { Clipboard } from './clipboard';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { ImageEncoder } from './imageEncoder';
+import type { ImageFiles } from './imageFiles';
+import type { KeyValueStorage, SecureStorage } from './keyValueStorage';
+import type { LinkOpener } from './linkOpener';
+import type { NetworkMonitor } from './networkMonitor';
+import type { ShareSheet } from './shareSheet';
+
+/** Everything that the app needs from the device. The entry point supplies it. */
+export interface AppServices {
+  appVersion: string;
+  /** The sharing server's origin, without a trailing slash. */
+  apiUrl: string;
+  locale: DeviceLocale;
+  getNow: () => Date;
+  /** Returns a random UUID. */
+  createId: () => string;
+  /** Calls `listener` when the app returns to the foreground. Returns an unsubscribe function. */
+  subscribeToForeground: (listener: () => void) => () => void;
+  /** Calls `listener` with each error that nothing caught. Returns an unsubscribe function. */
+  subscribeToUncaughtErrors: (listener: (error: unknown) => Promise<void>) => () => void;
+
+  storage: KeyValueStorage;
+  secureStorage: SecureStorage;
+  network: NetworkMonitor;
+
+  imageFiles: ImageFiles;
+  imageEncoder: ImageEncoder;
+
+  clipboard: Clipboard;
+  linkOpener: LinkOpener;
+  shareSheet: ShareSheet;
+
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}

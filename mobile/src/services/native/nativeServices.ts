@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import type { AppServices } from '../appServices';
+import { readBuildSettings } from './buildSettings';
+import { clipboard } from './clipboard';
+import { readDeviceLocale } from './deviceLocale';
+import { subscribeToForeground } from './foreground';
+import { imageEncoder } from './imageEncoder';
+import { imageFiles } from './imageFiles';
+import { linkOpener } from './linkOpener';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { createNetworkMonitor } from './networkMonitor';
+import { secureStorage } from './secureStorage';
+import { shareSheet } from './shareSheet';
+import { subscribeToUncaughtErrors } from './uncaughtErrors';
+
+export function createNativeServices(): AppServices {
+  const settings = readBuildSettings();
+  return {
+    appVersion: settings.appVersion,
+    apiUrl: settings.apiUrl,
+    locale: readDeviceLocale(),
+    getNow: () => new Date(),
+    createId: randomUUID,
+    subscribeToForeground,
+    subscribeToUncaughtErrors,
+
+    storage: AsyncStorage,
+    secureStorage,
+    network: createNetworkMonitor(),
+
+    imageFiles,
+    imageEncoder,
+
+    clipboard,
+    linkOpener,
+    shareSheet,
+
+    DateTimePicker: NativeDateTimePicker,
+  };
+}

@@ -1,0 +1,5 @@
+export interface NetworkMonitor {
+  isConnected(): boolean;
+  /** Calls `listener` when `isConnected()` changes. Returns a function that unsubscribes. */
+  subscribe(listener: () => void): () => void;
+}
