@@ -1,0 +1,2 @@
+export * from './FormSheet';
+export * from './useFormSubmit';

@@ -1,0 +1,55 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { useConfirm } from '../Dialog';
+
+/**
+ * Returns the submit function of a sheet's `form`, and asks before a changed form is left.
+ *
+ * @param saveValues - Stores the valid values and returns whether it succeeded. The sheet then
+ *   closes, unless `saveValues` has navigated elsewhere.
+ */
+export function useFormSubmit<Input extends FieldValues, Output>(
+  form: UseFormReturn<Input, unknown, Output>,
+  saveValues: (values: Output) => boolean | Promise<boolean>,
+): () => void {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  // Stays true after a successful save, so that a second tap cannot save twice.
+  const isSaving = useRef(false);
+
+  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+    const canLeave =
+      isSaving.current ||
+      (await confirm({
+        title: 'Discard changes?',
+        message: 'What you entered here has not been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+      }));
+    if (canLeave) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  const submitForm = form.handleSubmit(async values => {
+    if (isSaving.current) {
+      return;
+    }
+    isSaving.current = true;
+    let isSaved = false;
+    try {
+      isSaved = await saveValues(values);
+    } finally {
+      isSaving.current = isSaved;
+    }
+    if (isSaved && navigation.isFocused()) {
+      Keyboard.dismiss();
+      navigation.goBack();
+    }
+  });
+
+  return () => void submitForm();
+}

@@ -1,0 +1,2 @@
+export type { MenuItem } from './Menu';
+export * from './MenuProvider';

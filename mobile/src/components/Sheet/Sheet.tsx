@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { SheetHandle } from './SheetHandle';
+
+/** Keeps the error line below the focused field clear of the keyboard. */
+const KEYBOARD_CLEARANCE = 72;
+
+interface SheetProps {
+  title?: string;
+  /** Replaces the Close button. */
+  leading?: ReactNode;
+  /** The main action, such as Save. */
+  trailing?: ReactNode;
+  /** `content` makes the sheet only as tall as it needs to be. */
+  height?: 'full' | 'content';
+  /** Stays below the scrolling `children`. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a screen that the root navigator presents as a sheet. */
+export function Sheet({ title, leading, trailing, height = 'full', footer, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const isFullHeight = height === 'full';
+  const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
+  const scrollProps = {
+    keyboardShouldPersistTaps: 'handled' as const,
+    contentContainerStyle: [styles.content, !footer && bottomPadding],
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" enabled={!isFullHeight} style={styles.container}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => navigation.goBack()}
+        style={{ flexGrow: isFullHeight ? 0 : 1, minHeight: insets.top + spacing.sm }}
+      />
+      <View
+        onAccessibilityEscape={navigation.goBack}
+        style={[styles.sheet, isFullHeight && styles.container]}>
+        <SheetHandle />
+        <View style={styles.header}>
+          {leading ?? (
+            <IconButton icon={X} label="Close" tone="muted" onPress={navigation.goBack} />
+          )}
+          <View style={styles.container}>
+            {title ? (
+              <Text role="heading" variant="heading" numberOfLines={2}>
+                {title}
+              </Text>
+            ) : null}
+          </View>
+          {trailing}
+        </View>
+        {isFullHeight ? (
+          <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...scrollProps}>
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <ScrollView alwaysBounceVertical={false} {...scrollProps}>
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  container: { flex: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 20,
+    paddingBottom: spacing.sm,
+  },
+  content: { gap: spacing.lg, paddingHorizontal: 20, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: 20, paddingTop: spacing.lg },
+}));

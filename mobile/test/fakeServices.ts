@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+
+import type { AppServices } from '../src/services/appServices';
+import { NOW } from './builders';
+import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
+import { createFakeNetwork } from './fakes/fakeNetwork';
+import { createMemoryImageFiles } from './fakes/memoryImageFiles';
+import { createMemoryStorage } from './fakes/memoryStorage';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** One in-memory device. Loading a second runtime from the same services is a restart. */
+export function createFakeServices() {
+  const foregroundListeners = new Set<() => void>();
+  const services = {
+    appVersion: '1.0.0',
+    apiUrl: 'https://api.daystack.test',
+    locale: { languageTag: 'en-GB', regionCode: 'GB', uses24HourClock: true },
+    getNow: () => new Date(NOW),
+    createId: (): string => randomUUID(),
+    subscribeToForeground(listener: () => void) {
+      foregroundListeners.add(listener);
+      return () => void foregroundListeners.delete(listener);
+    },
+    subscribeToUncaughtErrors: () => () => {},
+
+    storage: createMemoryStorage(),
+    secureStorage: createMemoryStorage(),
+    network: createFakeNetwork(),
+
+    imageFiles: createMemoryImageFiles(),
+    imageEncoder: {
+      encodeJpeg: jest.fn().mockResolvedValue({ base64: '/9j/2Q==', width: 600, height: 400 }),
+    },
+
+    clipboard: {
+      readContent: jest.fn().mockResolvedValue(null),
+      writeText: jest.fn(async () => {}),
+    },
+    linkOpener: {
+      openUrl: jest.fn().mockResolvedValue(true),
+      startCall: jest.fn().mockResolvedValue(true),
+      openSettings: jest.fn().mockResolvedValue(true),
+    },
+    shareSheet: {
+      shareText: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+      shareTextAsFile: jest.fn(async () => {}),
+    },
+
+    DateTimePicker: FakeDateTimePicker,
+  } satisfies AppServices;
+
+  return {
+    ...services,
+    enterForeground: () => foregroundListeners.forEach(listener => listener()),
+  };
+}
