@@ -1,0 +1,32 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { NewTripScreen } from '../screens/tripForms/NewTripScreen';
+import { useTheme } from '../theme';
+import { MainNavigator } from './MainNavigator';
+import { getSheetOptions } from './presentations';
+import type { RootRoutes } from './routes';
+
+// A JavaScript stack presents no native modal, so menus, dialogs and toasts stay above its sheets.
+const Stack = createStackNavigator<RootRoutes>();
+
+export function RootNavigator() {
+  const { colors, scheme } = useTheme();
+  const sheetOptions = getSheetOptions(colors, useReducedMotion());
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+        <Stack.Screen name="Main" component={MainNavigator} />
+        <Stack.Group screenOptions={sheetOptions}>
+          <Stack.Screen name="NewTrip" component={NewTripScreen} />
+        </Stack.Group>
+        {/* Full-screen views use vertical swipes themselves. */}
+        <Stack.Group screenOptions={{ ...sheetOptions, gestureEnabled: false }}>{null}</Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp } from '@react-navigation/stack';
+
+export type TabRoutes = {
+  Trips: undefined;
+  Settings: undefined;
+};
+
+/** Screens that slide in from the side. `blockId` scrolls to that block. */
+export type MainRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  TripDetail: { tripId: string; blockId?: string };
+  DayDetail: { tripId: string; dayId: string; blockId?: string };
+  Share: { tripId: string };
+};
+
+/** Sheets and full-screen views, which open above the main screens. */
+export type RootRoutes = {
+  Main: NavigatorScreenParams<MainRoutes> | undefined;
+  NewTrip: undefined;
+  Join: { code?: string } | undefined;
+  /** Preselects `dayId`, or else the whole trip. */
+  Export: { tripId: string; dayId?: string };
+  /** Shows one block, one day, or else the whole trip. */
+  MapViewer: { tripId: string; dayId?: string; blockId?: string };
+};
+
+type AppRoutes = MainRoutes & RootRoutes;
+
+export interface ScreenProps<Name extends keyof AppRoutes> {
+  route: RouteProp<AppRoutes, Name>;
+}
+
+/** A sheet reaches a main screen through `popTo('Main', { screen, params })`. */
+export function useAppNavigation(): StackNavigationProp<AppRoutes> {
+  return useNavigation();
+}
