@@ -1,0 +1,3 @@
+// Each module makes the browser behave like a phone in one respect.
+import './backHandler';
+import './focusWithoutScroll';

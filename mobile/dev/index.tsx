@@ -1,0 +1,22 @@
+import './browserFixes';
+import './preview.css';
+
+import { registerRootComponent } from 'expo';
+import { useEffect, useState } from 'react';
+
+import { App } from '../src/App';
+import { PhoneFrame } from './PhoneFrame';
+import { loadPreviewFonts } from './previewFonts';
+import { createPreviewServices } from './previewServices';
+
+const services = createPreviewServices();
+
+function Preview() {
+  const [isPrepared, setIsPrepared] = useState(false);
+  useEffect(() => {
+    void Promise.all([loadPreviewFonts()]).then(() => setIsPrepared(true));
+  }, []);
+  return <PhoneFrame>{isPrepared && <App services={services} />}</PhoneFrame>;
+}
+
+registerRootComponent(Preview);

@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { version } from '../package.json';
+import type { AppServices } from '../src/services/appServices';
+import { clipboard } from '../src/services/native/clipboard';
+import { readDeviceLocale } from '../src/services/native/deviceLocale';
+import { subscribeToForeground } from '../src/services/native/foreground';
+import { imageEncoder } from '../src/services/native/imageEncoder';
+import { readPreviewSetting } from './previewSettings';
+import { imageFiles } from './services/imageFiles';
+import { linkOpener } from './services/linkOpener';
+import { network } from './services/networkMonitor';
+import { PreviewDateTimePicker } from './services/PreviewDateTimePicker';
+import { secureStorage } from './services/secureStorage';
+import { shareSheet } from './services/shareSheet';
+import { subscribeToUncaughtErrors } from './services/uncaughtErrors';
+
+/** Uses the phone's adapter where its library runs in a browser, and a stand-in elsewhere. */
+export function createPreviewServices(): AppServices {
+  return {
+    appVersion: version,
+    apiUrl: readPreviewSetting('apiUrl', `http://${location.hostname}:8000`),
+    locale: readDeviceLocale(),
+    getNow: () => new Date(),
+    createId: randomUUID,
+    subscribeToForeground,
+    subscribeToUncaughtErrors,
+
+    storage: AsyncStorage,
+    secureStorage,
+    network,
+
+    imageFiles,
+    imageEncoder,
+
+    clipboard,
+    linkOpener,
+    shareSheet,
+
+    DateTimePicker: PreviewDateTimePicker,
+  };
+}

@@ -1,0 +1,11 @@
+import type { NetworkMonitor } from '../../src/services/networkMonitor';
+
+export const network: NetworkMonitor = {
+  isConnected: () => navigator.onLine,
+  subscribe(listener) {
+    const controller = new AbortController();
+    window.addEventListener('online', () => listener(), { signal: controller.signal });
+    window.addEventListener('offline', () => listener(), { signal: controller.signal });
+    return () => controller.abort();
+  },
+};
