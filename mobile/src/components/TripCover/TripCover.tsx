@@ -1,0 +1,45 @@
+import { StyleSheet, Text, View } from 'react-native';
+
+import type { Trip } from '../../domain/records';
+import { getCoverColorName, useTheme } from '../../theme';
+
+export const DEFAULT_COVER_EMOJI = '🧳';
+
+/** A trip's emoji as a picture, which screen readers skip and the text size does not scale. */
+export function CoverEmoji({ emoji, size }: { emoji: string | null; size: number }) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={{
+        maxWidth: size * 1.4,
+        fontSize: size,
+        lineHeight: size * 1.25,
+        color: colors.textPrimary,
+      }}>
+      {emoji ?? DEFAULT_COVER_EMOJI}
+    </Text>
+  );
+}
+
+interface TripCoverProps {
+  trip: Pick<Trip, 'id' | 'coverEmoji'>;
+  size?: number;
+}
+
+/** A trip's emoji on a tile of its cover colour. */
+export function TripCover({ trip, size = 56 }: TripCoverProps) {
+  const { colors } = useTheme();
+  const shape = { width: size, height: size, borderRadius: size * 0.3 };
+  return (
+    <View style={[styles.tile, shape, { backgroundColor: colors[getCoverColorName(trip.id)] }]}>
+      <CoverEmoji emoji={trip.coverEmoji} size={size / 2} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});
