@@ -11,6 +11,11 @@ export type TabRoutes = {
 export type MainRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   TripDetail: { tripId: string; blockId?: string };
+  Search: undefined;
+  RecentlyDeleted: undefined;
+  Privacy: undefined;
+  CrashLog: undefined;
+  About: undefined;
   DayDetail: { tripId: string; dayId: string; blockId?: string };
   Share: { tripId: string };
 };
@@ -19,6 +24,12 @@ export type MainRoutes = {
 export type RootRoutes = {
   Main: NavigatorScreenParams<MainRoutes> | undefined;
   NewTrip: undefined;
+  RenameTrip: { tripId: string };
+  ChangeCover: { tripId: string };
+  EditDates: { tripId: string };
+  DuplicateTrip: { tripId: string };
+  /** `field` is active when the form opens. */
+  EditDay: { tripId: string; dayId: string; field: 'label' | 'date' };
   Join: { code?: string } | undefined;
   /** Preselects `dayId`, or else the whole trip. */
   Export: { tripId: string; dayId?: string };
