@@ -8,13 +8,16 @@ import { App } from '../src/App';
 import { PhoneFrame } from './PhoneFrame';
 import { loadPreviewFonts } from './previewFonts';
 import { createPreviewServices } from './previewServices';
+import { addSampleTrips } from './samples/addSampleTrips';
 
 const services = createPreviewServices();
 
 function Preview() {
   const [isPrepared, setIsPrepared] = useState(false);
   useEffect(() => {
-    void Promise.all([loadPreviewFonts()]).then(() => setIsPrepared(true));
+    void Promise.all([loadPreviewFonts(), addSampleTrips(services)]).then(() =>
+      setIsPrepared(true),
+    );
   }, []);
   return <PhoneFrame>{isPrepared && <App services={services} />}</PhoneFrame>;
 }
