@@ -47,9 +47,9 @@ def request_code(*, email: str, now: datetime) -> None:
     sign_in_code.attempt_count = 0
     sign_in_code.request_count += 1
     sign_in_code.save()
-    send_code_email.apply_async(
+    send_code_email.signature(
         (email, code, CODE_LIFETIME_MINUTES), argsrepr="[redacted]", expires=sign_in_code.expires_at
-    )
+    ).delay()
 
 
 def verify_code(*, email: str, code: str, now: datetime) -> User:

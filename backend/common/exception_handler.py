@@ -42,8 +42,9 @@ def handle_exception(error: Exception, context: object) -> Response | None:
         # The JSON parser raises RecursionError for a deeply nested body.
         case exceptions.ParseError() | RecursionError():
             return _build_response(BadRequestError())
-        case exceptions.Throttled(wait=wait_seconds):
-            return _build_response(ThrottledError(), {"Retry-After": str(wait_seconds or 60)})
+        case exceptions.Throttled():
+            wait_seconds = getattr(error, "wait", None) or 60
+            return _build_response(ThrottledError(), {"Retry-After": str(wait_seconds)})
         case exceptions.APIException():
             body = {"code": error.default_code, "detail": str(error.detail)}
             return Response(body, status=error.status_code)

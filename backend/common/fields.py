@@ -4,7 +4,6 @@ from typing import Any
 from django.core.validators import RegexValidator
 from rest_framework import serializers
 
-from common.rendering import format_timestamp
 from common.validation import INVALID_FORMAT
 
 
@@ -13,13 +12,11 @@ class TextField(serializers.CharField):
 
     def __init__(self, subject: str, *, max_length: int, **options: Any) -> None:
         options.setdefault("allow_blank", True)
-        error_messages = {
+        options["error_messages"] = {
             "blank": f"{subject} is required.",
             "max_length": f"{subject} can have at most {max_length:,} characters.",
         }
-        super().__init__(
-            max_length=max_length, trim_whitespace=False, error_messages=error_messages, **options
-        )
+        super().__init__(max_length=max_length, trim_whitespace=False, **options)
 
 
 class OptionalTextField(TextField):
@@ -51,7 +48,8 @@ class TimestampField(serializers.DateTimeField):
         return instant.replace(microsecond=instant.microsecond // 1000 * 1000)
 
     def to_representation(self, value: datetime) -> str:
-        return format_timestamp(value)
+        """Format the UTC datetime `value` as JavaScript's `Date.toISOString` does."""
+        return value.isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
 def build_range_options(subject: str, minimum: int, maximum: int) -> dict[str, Any]:

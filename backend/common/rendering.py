@@ -1,5 +1,4 @@
 from collections.abc import Iterable, Mapping
-from datetime import date, datetime
 
 import orjson
 from rest_framework.negotiation import DefaultContentNegotiation
@@ -7,17 +6,8 @@ from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 
 
-def format_timestamp(instant: datetime) -> str:
-    """Format the UTC datetime `instant` as JavaScript's `Date.toISOString` does."""
-    return instant.isoformat(timespec="milliseconds").replace("+00:00", "Z")
-
-
-def _format_date(value: date) -> str:
-    return format_timestamp(value) if isinstance(value, datetime) else value.isoformat()
-
-
 class JsonRenderer(BaseRenderer):
-    """Renders serializer output, and also the UUIDs, dates and datetimes of `values()` rows."""
+    """Renders serializer output, and also the JSON fragments of `read_rows`."""
 
     media_type = "application/json"
     format = "json"
@@ -31,7 +21,7 @@ class JsonRenderer(BaseRenderer):
     ) -> bytes:
         if data is None:
             return b""
-        return orjson.dumps(data, default=_format_date, option=orjson.OPT_PASSTHROUGH_DATETIME)
+        return orjson.dumps(data)
 
 
 class IgnoreAcceptNegotiation(DefaultContentNegotiation):

@@ -1,4 +1,5 @@
 from collections.abc import Iterator
+from functools import cache
 from typing import Any
 
 from rest_framework.exceptions import ErrorDetail, ValidationError
@@ -14,11 +15,15 @@ INVALID_RANGE = "invalid_range"
 DISPLAYABLE_CODES = {"blank", "max_length", "max_value", "min_value", INVALID_FORMAT, INVALID_RANGE}
 
 
+@cache
+def get_shared_serializer(serializer_class: type[Serializer]) -> Serializer:
+    """Return an instance without data. Building its fields costs more than validating a record."""
+    return serializer_class()
+
+
 def validate_data(serializer_class: type[Serializer], data: object) -> dict[str, Any]:
     """Return `data` as validated by `serializer_class`, or raise ValidationError."""
-    serializer = serializer_class(data=data)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return dict(get_shared_serializer(serializer_class).run_validation(data))
 
 
 def get_display_message(error: ValidationError) -> str:

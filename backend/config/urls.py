@@ -1,8 +1,6 @@
-from channels.security.websocket import WebsocketDenier
-from django.urls import include, path, re_path
+from django.urls import include, path
 
 from common.views import HealthView
-from trips.consumers import TripEventsConsumer
 
 urlpatterns = [
     path("health", HealthView.as_view()),
@@ -10,11 +8,6 @@ urlpatterns = [
     path("", include("accounts.urls")),
     path("", include("invites.urls")),
     path("", include("images.urls")),
-]
-
-websocket_urlpatterns = [
-    path("trips/<uuid:trip_id>/events", TripEventsConsumer.as_asgi()),
-    re_path("", WebsocketDenier.as_asgi()),
 ]
 
 handler400 = "common.views.handle_bad_request"

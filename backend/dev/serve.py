@@ -2,9 +2,7 @@
 
 import os
 import signal
-import subprocess
 import sys
-from tempfile import TemporaryDirectory
 
 import django
 import psycopg
@@ -14,8 +12,8 @@ from django.conf import settings
 from django.core.management import call_command
 from django.db import connection
 
-from config.environment import BACKEND_DIRECTORY
 from dev.database import create_database_if_missing
+from dev.processes import run_worker
 from dev.sign_in import FIXED_CODE
 
 
@@ -33,26 +31,17 @@ def prepare_services() -> None:
     connection.close()
 
 
-def start_worker(schedule_directory: str) -> subprocess.Popen[bytes]:
-    command = [sys.executable, "-m", "celery", "--app=config", "--quiet", "worker", "--pool=solo"]
-    beat_options = ["--beat", f"--schedule={schedule_directory}/schedule"]
-    return subprocess.Popen([*command, *beat_options], cwd=BACKEND_DIRECTORY)
-
-
 def main() -> None:
     os.environ["DJANGO_SETTINGS_MODULE"] = "dev.settings"
     django.setup()
     prepare_services()
     port = int(os.environ.get("PORT") or 8000)
-    # The default SIGTERM handler would end the process without running the `finally` clause.
+    # The default SIGTERM handler would end this process without terminating the worker.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
-    with TemporaryDirectory() as schedule_directory, start_worker(schedule_directory) as worker:
-        try:
-            print(f"API: http://localhost:{port} (a phone uses this machine's LAN address)")
-            print(f"Sign in with any email address and the code {FIXED_CODE}", flush=True)
-            uvicorn.run("config.asgi:application", host="0.0.0.0", port=port, log_config=None)
-        finally:
-            worker.terminate()
+    with run_worker(variables={}):
+        print(f"API: http://localhost:{port} (a phone uses this machine's LAN address)")
+        print(f"Sign in with any email address and the code {FIXED_CODE}", flush=True)
+        uvicorn.run("config.asgi:application", host="0.0.0.0", port=port, log_config=None)
 
 
 if __name__ == "__main__":

@@ -1,5 +1,6 @@
 """Applies valid changes in memory, between a fixed number of reads and bulk writes."""
 
+from collections import defaultdict
 from collections.abc import Callable, Collection
 from dataclasses import dataclass
 from datetime import datetime
@@ -30,15 +31,14 @@ class Change:
 class RecordBuffer:
     """The days or the blocks that a batch names, and those of them that it has changed."""
 
-    def __init__(self, model: type[Model], trip: Trip, changes: list[Change]) -> None:
-        record_ids = [change.record["id"] for change in changes]
-        deleted_ids = [change.record["id"] for change in changes if change.type == "tombstone"]
+    def __init__(
+        self, model: type[Model], trip: Trip, record_ids: list[UUID], deleted_ids: list[UUID]
+    ) -> None:
         self.model = model
         self.trip_rows = model._default_manager.filter(trip=trip)
         # Not filtered by trip, so that an ID of another trip is recognized.
-        self.records: dict[UUID, Record] = {
-            row["id"]: row for row in model._default_manager.filter(id__in=record_ids).values()
-        }
+        rows = model._default_manager.filter(id__in=[*record_ids, *deleted_ids]).values()
+        self.records: dict[UUID, Record] = {row["id"]: row for row in rows}
         # Deletions count first, so a full trip can replace its days in any order.
         self.row_count = self.trip_rows.exclude(id__in=deleted_ids).count()
         self.changed_ids: set[UUID] = set()
@@ -81,8 +81,11 @@ class ChangeBatch:
             field.attname: field.value_from_object(self.trip) for field in Trip._meta.fields
         }
         self.merged_trip = self.stored_trip
-        self.days = RecordBuffer(Day, self.trip, changes)
-        self.blocks = RecordBuffer(Block, self.trip, changes)
+        ids_by_type = defaultdict(list)
+        for change in changes:
+            ids_by_type[change.type].append(change.record["id"])
+        self.days = RecordBuffer(Day, self.trip, ids_by_type["day"], ids_by_type["tombstone"])
+        self.blocks = RecordBuffer(Block, self.trip, ids_by_type["block"], ids_by_type["tombstone"])
         tombstones = self.trip.tombstones.filter(id__in=[change.record["id"] for change in changes])
         self.deleted_ids = set(tombstones.values_list("id", flat=True))
         self.new_tombstones: dict[UUID, Record] = {}

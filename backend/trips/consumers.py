@@ -27,7 +27,7 @@ class TripEventsConsumer(AsyncWebsocketConsumer):
     The token is a message, not a query parameter, because proxies log URLs.
     """
 
-    user_id: UUID | None = None
+    is_authenticated = False
 
     async def connect(self) -> None:
         self.trip_id: UUID = self.scope["url_route"]["kwargs"]["trip_id"]
@@ -39,7 +39,7 @@ class TripEventsConsumer(AsyncWebsocketConsumer):
         await self.channel_layer.group_discard(get_group_name(self.trip_id), self.channel_name)
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
-        if self.user_id is not None:
+        if self.is_authenticated:
             return
         try:
             message = validate_data(AccessTokenSerializer, json.loads(text_data or ""))
@@ -47,6 +47,7 @@ class TripEventsConsumer(AsyncWebsocketConsumer):
         except (ValueError, ValidationError, TokenError):
             await self.close(CLOSE_NOT_AUTHENTICATED)
             return
+        self.is_authenticated = True
         self.user_id = UUID(token["user_id"])
         self.timeout_task.cancel()
         self.timeout_task = asyncio.create_task(self._close_after(token["exp"] - time.time()))

@@ -1,7 +1,6 @@
 """Validates a batch of changes and reports one result for each."""
 
 from datetime import datetime
-from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -11,7 +10,7 @@ from rest_framework.serializers import Serializer
 from rest_framework.status import HTTP_200_OK
 
 from common.errors import BadRequestError
-from common.validation import get_display_message
+from common.validation import get_display_message, validate_data
 from trips.access import authorize_member
 from trips.batch import Change, ChangeBatch
 from trips.errors import ChangeError, InvalidRecordError
@@ -48,9 +47,9 @@ def push_changes(
 
 
 def _parse_change(data: dict[str, Any]) -> Change:
-    serializer = _get_shared_serializer(_select_serializer_class(data))
+    serializer_class = _select_serializer_class(data)
     try:
-        return Change(type=data["type"], record=serializer.run_validation(data["record"]))
+        return Change(type=data["type"], record=validate_data(serializer_class, data["record"]))
     except ValidationError as error:
         raise InvalidRecordError(get_display_message(error)) from error
 
@@ -66,12 +65,6 @@ def _select_serializer_class(data: dict[str, Any]) -> type[Serializer]:
         case {"type": "tombstone"}:
             return TombstoneSerializer
     raise InvalidRecordError(BadRequestError.default_detail)
-
-
-@cache
-def _get_shared_serializer(serializer_class: type[Serializer]) -> Serializer:
-    """Building a serializer's fields costs more than `run_validation`, which keeps no state."""
-    return serializer_class()
 
 
 def _build_result(record_id: str, error: ChangeError | None) -> dict[str, object]:

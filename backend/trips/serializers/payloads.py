@@ -82,9 +82,9 @@ class PhonePayloadSerializer(serializers.Serializer):
         "A phone number",
         max_length=60,
         pattern=r"^[ +()-]*([0-9][ +()-]*){4,20}\Z",
-        message="Use 4 to 20 digits, with only spaces and + - ( ) between them.",
+        message="Use 4 to 20 digits, with only spaces, +, -, ( and )",
     )
-    label = OptionalTextField("A label", max_length=120)
+    label: Any = OptionalTextField("A label", max_length=120)
 
 
 class ImagePayloadSerializer(serializers.Serializer):

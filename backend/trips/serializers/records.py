@@ -61,7 +61,7 @@ class DaySerializer(serializers.Serializer):
     id = serializers.UUIDField()
     tripId = serializers.UUIDField(source="trip_id")
     date = serializers.DateField(allow_null=True, default=None)
-    label = TextField("A day label", max_length=limits.MAX_DAY_LABEL_LENGTH)
+    label: Any = TextField("A day label", max_length=limits.MAX_DAY_LABEL_LENGTH)
     sortIndex = SortIndexField()
     updatedAt = TimestampField(source="updated_at")
     positionUpdatedAt = TimestampField(source="position_updated_at")

@@ -1,0 +1,56 @@
+from collections.abc import Awaitable, Callable
+from tempfile import SpooledTemporaryFile
+from typing import Any
+
+import orjson
+from django.conf import settings
+
+from common.errors import ApiError, RequestTooLargeError
+
+Message = dict[str, Any]
+Receive = Callable[[], Awaitable[Message]]
+Send = Callable[[Message], Awaitable[None]]
+
+MAX_BYTES_IN_MEMORY = 512 * 1024
+
+
+class RequestBuffer:
+    """ASGI middleware that receives the whole body, up to its limit, before Django runs.
+
+    A slow upload therefore occupies none of the request threads.
+    """
+
+    def __init__(self, application: Callable[..., Awaitable[None]]) -> None:
+        self.application = application
+
+    async def __call__(self, scope: Message, receive: Receive, send: Send) -> None:
+        is_image_upload = scope["method"] == "PUT"
+        max_bytes = (
+            settings.MAX_IMAGE_BYTES if is_image_upload else settings.DATA_UPLOAD_MAX_MEMORY_SIZE
+        )
+        with SpooledTemporaryFile(MAX_BYTES_IN_MEMORY) as body:
+            has_more_body = True
+            while has_more_body:
+                message = await receive()
+                if message["type"] == "http.disconnect":
+                    return
+                body.write(message["body"])
+                if body.tell() > max_bytes:
+                    await _send_error(send, RequestTooLargeError(max_bytes))
+                    return
+                has_more_body = message["more_body"]
+
+            async def receive_buffered_body() -> Message:
+                body.seek(0)
+                return {"type": "http.request", "body": body.read()}
+
+            # Django reads as many bytes as Content-Length declares, and a chunked request has none.
+            headers = [header for header in scope["headers"] if header[0] != b"content-length"]
+            headers.append((b"content-length", b"%d" % body.tell()))
+            await self.application({**scope, "headers": headers}, receive_buffered_body, send)
+
+
+async def _send_error(send: Send, error: ApiError) -> None:
+    headers = [(b"content-type", b"application/json")]
+    await send({"type": "http.response.start", "status": error.status_code, "headers": headers})
+    await send({"type": "http.response.body", "body": orjson.dumps(error.get_body())})

@@ -1,0 +1,87 @@
+from collections import Counter
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+
+from accounts.models import SignInCode
+from tests.builders import LATER_TIMESTAMP, build_block, build_checklist_item, build_trip
+from tests.factories import InviteFactory, UserFactory
+from tests.live_api import map_simultaneously
+
+EMAIL = "traveller@example.com"
+
+
+def count_statuses(responses):
+    return Counter(response.status_code for response in responses)
+
+
+def verify_simultaneously(live_api, codes):
+    return map_simultaneously(
+        lambda body: live_api.send_request("POST", "/auth/verify", json=body),
+        [{"email": EMAIL, "code": code} for code in codes],
+    )
+
+
+def test_20_simultaneous_joins_leave_10_members(live_api, trip):
+    path = f"/invites/{InviteFactory(trip=trip).code}/join"
+
+    responses = map_simultaneously(
+        lambda user: live_api.send_request("POST", path, user), UserFactory.create_batch(20)
+    )
+
+    assert count_statuses(responses) == {200: 9, 409: 11}
+    assert trip.members.count() == 10
+
+
+@pytest.mark.parametrize("guess_count", [5, 20])
+def test_parallel_guesses_get_five_attempts_in_all(live_api, client, guess_count):
+    code = client.request_code(EMAIL)
+
+    verify_simultaneously(live_api, [str(index) for index in range(guess_count)])
+
+    assert SignInCode.objects.get().attempt_count == 5
+    assert client.verify_code(EMAIL, code).status_code == 400
+
+
+def test_code_sent_in_parallel_signs_in_once(live_api, client):
+    responses = verify_simultaneously(live_api, [client.request_code(EMAIL)] * 5)
+
+    assert count_statuses(responses) == {200: 1, 400: 4}
+
+
+def test_trip_shared_in_parallel_is_created_once(live_api):
+    owner = UserFactory()
+
+    responses = map_simultaneously(
+        lambda body: live_api.send_request("POST", "/trips", owner, json=body), [build_trip()] * 5
+    )
+
+    assert count_statuses(responses) == {201: 1, 200: 4}
+
+
+def test_simultaneous_checks_of_one_checklist_all_survive(live_api, trip):
+    items = [build_checklist_item() for _ in range(10)]
+    block = build_block(trip, "checklist", {"items": items})
+    check = {"done": True, "doneUpdatedAt": LATER_TIMESTAMP}
+
+    def check_item(checked_item):
+        new_items = [item | check if item is checked_item else item for item in items]
+        live_api.push_block(trip, block | {"payload": {"items": new_items}})
+
+    map_simultaneously(check_item, items)
+
+    assert trip.blocks.get().payload["items"] == [item | check for item in items]
+
+
+def test_reader_polling_during_concurrent_writes_misses_nothing(live_api, trip):
+    blocks = [build_block(trip) for _ in range(80)]
+    pulls = [live_api.pull_changes(trip)]
+
+    with ThreadPoolExecutor(max_workers=8) as executor:
+        writes = [executor.submit(live_api.push_block, trip, block) for block in blocks]
+        while not all(write.done() for write in writes):
+            pulls.append(live_api.pull_changes(trip, since=pulls[-1]["revision"]))
+    pulls.append(live_api.pull_changes(trip, since=pulls[-1]["revision"]))
+
+    received_ids = {block["id"] for pull in pulls for block in pull["blocks"]}
+    assert received_ids == {block["id"] for block in blocks}
