@@ -2,6 +2,17 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 
+import type { BlockKind } from '../domain/payloads';
+import type { Block } from '../domain/records';
+import type { ClipboardContent } from '../services/clipboard';
+
+/** A `dayId` of `null` means Trip Info. `block` is the version that the editor opens. */
+export type BlockEditorParams = { tripId: string } & (
+  | { mode: 'add'; dayId: string | null; kind: BlockKind }
+  | { mode: 'paste'; dayId: string | null; content: ClipboardContent }
+  | { mode: 'edit'; block: Block }
+);
+
 export type TabRoutes = {
   Trips: undefined;
   Settings: undefined;
@@ -30,6 +41,8 @@ export type RootRoutes = {
   DuplicateTrip: { tripId: string };
   /** `field` is active when the form opens. */
   EditDay: { tripId: string; dayId: string; field: 'label' | 'date' };
+  BlockEditor: BlockEditorParams;
+  ImageViewer: { tripId: string; blockId: string };
   Join: { code?: string } | undefined;
   /** Preselects `dayId`, or else the whole trip. */
   Export: { tripId: string; dayId?: string };

@@ -10,17 +10,19 @@ import { useConfirm } from '../Dialog';
  *
  * @param saveValues - Stores the valid values and returns whether it succeeded. The sheet then
  *   closes, unless `saveValues` has navigated elsewhere.
+ * @param hasUnsavedInput - Whether to ask before leaving.
  */
 export function useFormSubmit<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   saveValues: (values: Output) => boolean | Promise<boolean>,
+  hasUnsavedInput = form.formState.isDirty,
 ): () => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   // Stays true after a successful save, so that a second tap cannot save twice.
   const isSaving = useRef(false);
 
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+  usePreventRemove(hasUnsavedInput, async ({ data }) => {
     const canLeave =
       isSaving.current ||
       (await confirm({

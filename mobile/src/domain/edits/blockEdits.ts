@@ -61,16 +61,16 @@ export function duplicateBlock(blockId: string): TripEdit {
 
 /**
  * Adds a deleted or replaced `version` of a block under a new ID: below the block that replaced
- * it, or else at its former position.
+ * it, or else at its former position. `draft` replaces the content of `version`.
  */
-export function restoreBlockAsCopy(version: Block): TripEdit {
+export function restoreBlockAsCopy(version: Block, draft: BlockDraft = version): TripEdit {
   return (document, context) => {
     const current = findBlock(document, version.id);
     if (current) {
-      return insertBlockBelow(current, version)(document, context);
+      return insertBlockBelow(current, draft)(document, context);
     }
     const position = { ...version, dayId: getDisplayedDayId(document, version) };
-    return { blocks: [createBlockRecord(version, position, context)] };
+    return { blocks: [createBlockRecord(draft, position, context)] };
   };
 }
 
