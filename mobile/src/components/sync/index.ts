@@ -1,0 +1,3 @@
+export { BlockSyncBadge } from './BlockSyncBadge';
+export { SyncNotices } from './SyncNotices';
+export { TripBadges } from './TripBadges';
