@@ -1,13 +1,11 @@
 import {
   type CalendarDate,
   countDaysInRange,
-  type DateRange,
   getDayOffset,
   toCalendarDate,
   toClockTime,
 } from './dates';
 import { listNumberedDays } from './dayDescriptions';
-import { formatCount } from './formatting';
 import { listBlocks, sortDays } from './ordering';
 import { type Block, type BlockOfKind, type Day, getTripDateRange, type Trip } from './records';
 import { compareTimestamps } from './timestamps';
@@ -18,8 +16,8 @@ const DAYS_PER_MONTH = 30.44;
 const DAYS_PER_YEAR = 365.25;
 
 export interface TripGroups {
-  /** The trip that started last comes first, so a side trip leads the journey around it. */
-  running: Trip[];
+  /** The running trips, latest start first, or else the next dated trip. */
+  featured: Trip[];
   /** Soonest first, followed by the undated trips, newest first. */
   upcoming: Trip[];
   /** Latest first. */
@@ -28,14 +26,17 @@ export interface TripGroups {
 
 /** Groups the trips that are not deleted by their position relative to `today`. */
 export function groupTrips(trips: readonly Trip[], today: CalendarDate): TripGroups {
-  const groups: TripGroups = { running: [], upcoming: [], past: [] };
+  const groups: TripGroups = { featured: [], upcoming: [], past: [] };
   for (const trip of trips.filter(({ deletedAt }) => deletedAt === null).sort(compareTrips)) {
     const range = getTripDateRange(trip);
     if (range === null || range.startDate > today) {
       groups.upcoming.push(trip);
     } else {
-      groups[range.endDate < today ? 'past' : 'running'].unshift(trip);
+      groups[range.endDate < today ? 'past' : 'featured'].unshift(trip);
     }
+  }
+  if (groups.featured.length === 0 && groups.upcoming[0]?.startDate) {
+    groups.featured = groups.upcoming.splice(0, 1);
   }
   return groups;
 }
@@ -92,12 +93,18 @@ export function findTodayPlan(document: TripDocument, now: Date): TodayPlan | un
   return { day, blockCount: blocks.length, nextBlock };
 }
 
-/** "Day 2 of 3", numbered as in the day list, or by the calendar if `today` has no day. */
-export function formatTripProgress(
-  range: DateRange,
-  days: readonly Day[],
-  today: CalendarDate,
-): string {
+/**
+ * "Starts in 5 days" before a trip, and then "Day 2 of 3", numbered as in the day list, or by the
+ * calendar if `today` has no day. Returns `null` for an undated trip.
+ */
+export function formatTripStatus({ trip, days }: TripDocument, today: CalendarDate): string | null {
+  const range = getTripDateRange(trip);
+  if (!range) {
+    return null;
+  }
+  if (range.startDate > today) {
+    return `Starts ${formatCountdown(today, range.startDate)}`;
+  }
   const datedDays = listNumberedDays(days).filter(day => day.date !== null);
   const currentDay = datedDays.find(day => day.date === today);
   return currentDay
@@ -120,5 +127,9 @@ export function formatCountdown(today: CalendarDate, startDate: CalendarDate): s
   if (dayCount < 1.5 * DAYS_PER_YEAR) {
     return `in ${Math.round(dayCount / DAYS_PER_MONTH)} months`;
   }
-  return `in ${formatCount(Math.round(dayCount / DAYS_PER_YEAR), 'year')}`;
+  return `in ${Math.round(dayCount / DAYS_PER_YEAR)} years`;
+}
+
+export function isSameYear(left: CalendarDate, right: CalendarDate): boolean {
+  return left.slice(0, 4) === right.slice(0, 4);
 }

@@ -1,9 +1,16 @@
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { Trip } from '../../domain/records';
-import { getCoverColorName, useTheme } from '../../theme';
+import { getCoverColorName, type TextVariant, useTheme } from '../../theme';
 
 export const DEFAULT_COVER_EMOJI = '🧳';
+
+const MAX_LARGE_TITLE_LENGTH = 24;
+
+/** A long title is set smaller, so that it fits beside the cover's emoji. */
+export function getCoverTitleVariant(title: string): TextVariant {
+  return title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
+}
 
 /** A trip's emoji as a picture, which screen readers skip and the text size does not scale. */
 export function CoverEmoji({ emoji, size }: { emoji: string | null; size: number }) {
