@@ -68,7 +68,7 @@ export const BANGKOK_TRIP: SampleTrip = {
     {
       label: 'Markets, fly home',
       blocks: [
-        buildLocation('Or Tor Kor Market', [13.7972, 100.5475], 'Kamphaeng Phet Road, Chatuchak'),
+        buildLocation('Pratunam Market', [13.7515, 100.5397], 'Ratchaprarop Road, Ratchathewi'),
         buildLocation('Jim Thompson House', [13.7492, 100.5283], 'Soi Kasem San 2, Pathum Wan'),
         pinBlock(buildTime('18:40', null, 'Flight home from Suvarnabhumi')),
       ],
