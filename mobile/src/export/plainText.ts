@@ -5,7 +5,10 @@ import type { Block } from '../domain/records';
 import { EMPTY_PLAN_TEXT, type Outline, type OutlineEntry, type OutlineSection } from './outline';
 
 /** Builds a message for a chat: it uses no markup, and no alignment that needs a monospace font. */
-export function buildPlainText({ trip, subtitle, sections }: Outline, formatter: Formatter): string {
+export function buildPlainText(
+  { trip, subtitle, sections }: Outline,
+  formatter: Formatter,
+): string {
   const heading = joinParts([joinParts([trip.coverEmoji, trip.title], ' '), subtitle], '\n');
   const body = sections.map(section => formatSection(section, formatter)).join('\n\n');
   return `${heading}\n\n${body || EMPTY_PLAN_TEXT}`;

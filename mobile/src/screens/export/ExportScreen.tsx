@@ -1,9 +1,10 @@
+import FileX from 'lucide-react-native/icons/file-x';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { MissingTrip } from '../../components/MissingTrip';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import type { TripDocument } from '../../domain/tripDocument';
@@ -29,7 +30,11 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
   if (!document) {
     return (
       <Sheet height="content">
-        <MissingTrip />
+        <EmptyState
+          icon={FileX}
+          title="Nothing to export"
+          message="This trip is no longer on this device."
+        />
       </Sheet>
     );
   }

@@ -50,7 +50,11 @@ function PdfDescription({ outline }: { outline: Outline }) {
     const message = `A placeholder will print for ${images} that this device hasn’t downloaded yet.`;
     return <Notice icon={ImageOff} message={message} />;
   }
-  return <Hint text={`Ready to send, or to print on ${getPaperSize(services.locale.regionCode)} paper.`} />;
+  return (
+    <Hint
+      text={`Ready to send, or to print on ${getPaperSize(services.locale.regionCode)} paper.`}
+    />
+  );
 }
 
 function CalendarDescription({ outline }: { outline: Outline }) {

@@ -35,6 +35,11 @@ export function PdfProgressRow({ progress, onCancel }: PdfProgressRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingHorizontal: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.sm,
+  },
   progress: { flex: 1, gap: 6 },
 });
