@@ -1,3 +1,5 @@
+import './src/services/native/cryptoPolyfill';
+
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 

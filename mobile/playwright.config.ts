@@ -11,6 +11,7 @@ if (existsSync('../.env')) {
 const basePort = Number(process.env.E2E_BASE_PORT ?? 8095);
 const previewUrl = `http://localhost:${basePort}`;
 const apiUrl = `http://localhost:${basePort + 1}`;
+const pdfUrl = `http://127.0.0.1:${basePort + 2}`;
 const databaseUrl = process.env.DATABASE_URL || 'postgres://postgres@localhost';
 const redisUrl = process.env.REDIS_URL || 'redis://localhost:6379';
 
@@ -39,7 +40,15 @@ export default defineConfig({
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
     storageState: {
       cookies: [],
-      origins: [{ origin: previewUrl, localStorage: [{ name: 'preview:apiUrl', value: apiUrl }] }],
+      origins: [
+        {
+          origin: previewUrl,
+          localStorage: [
+            { name: 'preview:apiUrl', value: apiUrl },
+            { name: 'preview:pdfUrl', value: pdfUrl },
+          ],
+        },
+      ],
     },
   },
   webServer: [
@@ -62,6 +71,12 @@ export default defineConfig({
       stderr: 'ignore',
       gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
       timeout: 120_000,
+    },
+    {
+      command: 'npm run preview:pdf',
+      env: { PDF_PORT: String(basePort + 2) },
+      port: basePort + 2,
+      reuseExistingServer: !process.env.CI,
     },
   ],
 });

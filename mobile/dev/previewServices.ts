@@ -11,7 +11,9 @@ import { readPreviewSetting } from './previewSettings';
 import { imageFiles } from './services/imageFiles';
 import { linkOpener } from './services/linkOpener';
 import { network } from './services/networkMonitor';
+import { pdfRenderer } from './services/pdfRenderer';
 import { PreviewDateTimePicker } from './services/PreviewDateTimePicker';
+import { PreviewPdfView } from './services/PreviewPdfView';
 import { secureStorage } from './services/secureStorage';
 import { shareSheet } from './services/shareSheet';
 import { subscribeToUncaughtErrors } from './services/uncaughtErrors';
@@ -37,6 +39,9 @@ export function createPreviewServices(): AppServices {
     clipboard,
     linkOpener,
     shareSheet,
+
+    pdfRenderer,
+    PdfView: PreviewPdfView,
 
     DateTimePicker: PreviewDateTimePicker,
   };

@@ -4,6 +4,7 @@ import type { AppServices } from '../src/services/appServices';
 import { NOW } from './builders';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { createFakeNetwork } from './fakes/fakeNetwork';
+import { FakePdfView } from './fakes/FakePdfView';
 import { createMemoryImageFiles } from './fakes/memoryImageFiles';
 import { createMemoryStorage } from './fakes/memoryStorage';
 
@@ -47,6 +48,12 @@ export function createFakeServices() {
       shareFile: jest.fn(async () => {}),
       shareTextAsFile: jest.fn(async () => {}),
     },
+
+    pdfRenderer: {
+      loadFonts: jest.fn().mockResolvedValue([]),
+      renderPdf: jest.fn().mockResolvedValue('file:///cache/export.pdf'),
+    },
+    PdfView: FakePdfView,
 
     DateTimePicker: FakeDateTimePicker,
   } satisfies AppServices;

@@ -2,6 +2,8 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ExportScreen } from '../screens/export/ExportScreen';
+import { PdfPreviewScreen } from '../screens/export/PdfPreviewScreen';
 import { NewTripScreen } from '../screens/tripForms/NewTripScreen';
 import { useTheme } from '../theme';
 import { MainNavigator } from './MainNavigator';
@@ -23,9 +25,12 @@ export function RootNavigator() {
         <Stack.Screen name="Main" component={MainNavigator} />
         <Stack.Group screenOptions={sheetOptions}>
           <Stack.Screen name="NewTrip" component={NewTripScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
         </Stack.Group>
         {/* Full-screen views use vertical swipes themselves. */}
-        <Stack.Group screenOptions={{ ...sheetOptions, gestureEnabled: false }}>{null}</Stack.Group>
+        <Stack.Group screenOptions={{ ...sheetOptions, gestureEnabled: false }}>
+          <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -5,6 +5,7 @@ import type { StackNavigationProp } from '@react-navigation/stack';
 import type { BlockKind } from '../domain/payloads';
 import type { Block } from '../domain/records';
 import type { ClipboardContent } from '../services/clipboard';
+import type { SharedFile } from '../services/shareSheet';
 
 /** A `dayId` of `null` means Trip Info. `block` is the version that the editor opens. */
 export type BlockEditorParams = { tripId: string } & (
@@ -46,6 +47,7 @@ export type RootRoutes = {
   Join: { code?: string } | undefined;
   /** Preselects `dayId`, or else the whole trip. */
   Export: { tripId: string; dayId?: string };
+  PdfPreview: { file: SharedFile };
   /** Shows one block, one day, or else the whole trip. */
   MapViewer: { tripId: string; dayId?: string; blockId?: string };
 };

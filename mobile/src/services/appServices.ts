@@ -8,6 +8,8 @@ import type { ImageFiles } from './imageFiles';
 import type { KeyValueStorage, SecureStorage } from './keyValueStorage';
 import type { LinkOpener } from './linkOpener';
 import type { NetworkMonitor } from './networkMonitor';
+import type { PdfRenderer } from './pdfRenderer';
+import type { PdfViewProps } from './pdfView';
 import type { ShareSheet } from './shareSheet';
 
 /** Everything that the app needs from the device. The entry point supplies it. */
@@ -34,6 +36,9 @@ export interface AppServices {
   clipboard: Clipboard;
   linkOpener: LinkOpener;
   shareSheet: ShareSheet;
+
+  pdfRenderer: PdfRenderer;
+  PdfView: ComponentType<PdfViewProps>;
 
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,11 +23,21 @@ interface SheetProps {
   height?: 'full' | 'content';
   /** Stays below the scrolling `children`. */
   footer?: ReactNode;
+  /** Receives the scroll view of a sheet whose `height` is `content`. */
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** The frame of a screen that the root navigator presents as a sheet. */
-export function Sheet({ title, leading, trailing, height = 'full', footer, children }: SheetProps) {
+export function Sheet({
+  title,
+  leading,
+  trailing,
+  height = 'full',
+  footer,
+  scrollRef,
+  children,
+}: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -69,7 +79,7 @@ export function Sheet({ title, leading, trailing, height = 'full', footer, child
             {children}
           </KeyboardAwareScrollView>
         ) : (
-          <ScrollView alwaysBounceVertical={false} {...scrollProps}>
+          <ScrollView ref={scrollRef} alwaysBounceVertical={false} {...scrollProps}>
             {children}
           </ScrollView>
         )}

@@ -10,7 +10,9 @@ import { imageEncoder } from './imageEncoder';
 import { imageFiles } from './imageFiles';
 import { linkOpener } from './linkOpener';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { NativePdfView } from './NativePdfView';
 import { createNetworkMonitor } from './networkMonitor';
+import { pdfRenderer } from './pdfRenderer';
 import { secureStorage } from './secureStorage';
 import { shareSheet } from './shareSheet';
 import { subscribeToUncaughtErrors } from './uncaughtErrors';
@@ -36,6 +38,9 @@ export function createNativeServices(): AppServices {
     clipboard,
     linkOpener,
     shareSheet,
+
+    pdfRenderer,
+    PdfView: NativePdfView,
 
     DateTimePicker: NativeDateTimePicker,
   };
