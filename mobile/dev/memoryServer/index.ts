@@ -1,0 +1,2 @@
+export { TEST_SIGN_IN_CODE } from './accounts';
+export { MemoryServer } from './memoryServer';

@@ -1,0 +1,13 @@
+import type { ServerTransport } from '../serverTransport';
+
+export const serverTransport: ServerTransport = {
+  httpAdapter: 'xhr',
+
+  openSocket(url, listener) {
+    const socket = new WebSocket(url);
+    socket.onopen = () => listener.onOpen();
+    socket.onmessage = event => listener.onMessage(String(event.data));
+    socket.onclose = event => listener.onClose(event.code);
+    return socket;
+  },
+};
