@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 
+import { DEFAULT_COVER_EMOJI } from '../../domain/coverEmoji';
 import { type Formatter, getDayOfMonth } from '../../domain/formatting';
 import type { PdfFont } from '../../services/pdfRenderer';
 import { getCoverColorName, palettes } from '../../theme/palettes';
@@ -42,7 +43,7 @@ function buildCover({ trip, subtitle }: Outline): string {
     <div class="titles">
       <h1>${escapeHtml(trip.title)}</h1>${buildParagraph('dates', subtitle)}
     </div>
-    ${buildParagraph('emoji', trip.coverEmoji)}
+    ${buildParagraph('emoji', trip.coverEmoji ?? DEFAULT_COVER_EMOJI)}
   </header>`;
 }
 

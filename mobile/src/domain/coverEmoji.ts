@@ -1,0 +1,2 @@
+/** Stands in for a `coverEmoji` of `null`. */
+export const DEFAULT_COVER_EMOJI = '🧳';
