@@ -7,6 +7,7 @@ import { clipboard } from '../src/services/native/clipboard';
 import { readDeviceLocale } from '../src/services/native/deviceLocale';
 import { subscribeToForeground } from '../src/services/native/foreground';
 import { imageEncoder } from '../src/services/native/imageEncoder';
+import { serverTransport } from '../src/services/native/serverTransport';
 import { readPreviewSetting } from './previewSettings';
 import { imageFiles } from './services/imageFiles';
 import { linkOpener } from './services/linkOpener';
@@ -32,6 +33,7 @@ export function createPreviewServices(): AppServices {
     storage: AsyncStorage,
     secureStorage,
     network,
+    serverTransport,
 
     imageFiles,
     imageEncoder,

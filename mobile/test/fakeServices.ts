@@ -1,17 +1,23 @@
 import { randomUUID } from 'node:crypto';
 
+import { MemoryServer } from '../dev/memoryServer';
 import type { AppServices } from '../src/services/appServices';
 import { NOW } from './builders';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { createFakeNetwork } from './fakes/fakeNetwork';
 import { FakePdfView } from './fakes/FakePdfView';
+import { createFakeServerTransport } from './fakes/fakeServerTransport';
 import { createMemoryImageFiles } from './fakes/memoryImageFiles';
 import { createMemoryStorage } from './fakes/memoryStorage';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
-/** One in-memory device. Loading a second runtime from the same services is a restart. */
-export function createFakeServices() {
+/**
+ * One in-memory device. Loading a second runtime from the same services is a restart, and devices
+ * with the same `server` can share trips.
+ */
+export function createFakeServices({ server = new MemoryServer(() => new Date(NOW)) } = {}) {
+  const network = createFakeNetwork();
   const foregroundListeners = new Set<() => void>();
   const services = {
     appVersion: '1.0.0',
@@ -27,7 +33,8 @@ export function createFakeServices() {
 
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
-    network: createFakeNetwork(),
+    network,
+    serverTransport: createFakeServerTransport(server, network),
 
     imageFiles: createMemoryImageFiles(),
     imageEncoder: {
@@ -60,6 +67,7 @@ export function createFakeServices() {
 
   return {
     ...services,
+    server,
     enterForeground: () => foregroundListeners.forEach(listener => listener()),
   };
 }

@@ -1,3 +1,4 @@
+import { loadSession, type Session } from '../api/session';
 import { createFormatter, type Formatter } from '../domain/formatting';
 import type { AppServices } from '../services/appServices';
 import { CrashLog } from '../store/crashLog';
@@ -5,6 +6,9 @@ import { loadDeviceId } from '../store/deviceId';
 import { ImageStore } from '../store/imageStore';
 import { loadPreferenceStore, type PreferenceStore } from '../store/preferences';
 import { TripStore } from '../store/tripStore';
+import { ImageSync } from '../sync/server/imageSync';
+import { LostTrips } from '../sync/server/lostTrips';
+import { ServerSync } from '../sync/server/serverSync';
 import { startCleanup } from './cleanup';
 
 /** The objects that live as long as the app does. */
@@ -15,18 +19,26 @@ export interface AppRuntime {
   preferenceStore: PreferenceStore;
   tripStore: TripStore;
   imageStore: ImageStore;
+  session: Session;
+  lostTrips: LostTrips;
+  serverSync: ServerSync;
+  imageSync: ImageSync;
 }
 
 /** Reads the device's data. It makes no network request and starts no timer. */
 export async function loadRuntime(services: AppServices): Promise<AppRuntime> {
   const tripStore = new TripStore(services, await loadDeviceId(services));
   const imageStore = new ImageStore(services.imageFiles, tripStore);
-  const [preferenceStore] = await Promise.all([
+  const lostTrips = new LostTrips(services, tripStore, imageStore);
+  const [preferenceStore, session] = await Promise.all([
     loadPreferenceStore(services.storage),
+    loadSession(services),
+    lostTrips.loadOffers(),
     tripStore.loadTrips(),
     imageStore.loadImages(),
   ]);
   const crashLog = new CrashLog(services);
+  const syncContext = { services, crashLog, tripStore, imageStore, session, lostTrips };
 
   return {
     services,
@@ -35,6 +47,10 @@ export async function loadRuntime(services: AppServices): Promise<AppRuntime> {
     preferenceStore,
     tripStore,
     imageStore,
+    session,
+    lostTrips,
+    serverSync: new ServerSync(syncContext),
+    imageSync: new ImageSync(syncContext),
   };
 }
 
@@ -43,6 +59,8 @@ export function startRuntime(runtime: AppRuntime): () => void {
   const stopFunctions = [
     runtime.services.subscribeToUncaughtErrors(runtime.crashLog.recordError),
     startCleanup(runtime),
+    runtime.serverSync.startSync(),
+    runtime.imageSync.startSync(),
     () => runtime.tripStore.dispose(),
   ];
   return () => stopFunctions.forEach(stop => stop());

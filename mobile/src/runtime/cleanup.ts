@@ -1,10 +1,15 @@
 import { isRetentionExpired } from '../domain/retention';
+import { eraseSharedTrip } from '../sync/server/tripActions';
 import type { AppRuntime } from './appRuntime';
 
 const IMAGE_CLEANUP_DELAY_MS = 30_000;
 
-/** Erases a trip in Recently deleted for good. */
-export async function purgeTrip({ tripStore }: AppRuntime, tripId: string): Promise<void> {
+/** Erases a trip in Recently deleted for good. A shared trip needs the server. */
+export async function purgeTrip(runtime: AppRuntime, tripId: string): Promise<void> {
+  const { tripStore } = runtime;
+  if (tripStore.getDocument(tripId)?.trip.isShared) {
+    return eraseSharedTrip(runtime, tripId);
+  }
   tripStore.removeTrip(tripId);
 }
 

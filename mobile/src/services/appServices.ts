@@ -10,6 +10,7 @@ import type { LinkOpener } from './linkOpener';
 import type { NetworkMonitor } from './networkMonitor';
 import type { PdfRenderer } from './pdfRenderer';
 import type { PdfViewProps } from './pdfView';
+import type { ServerTransport } from './serverTransport';
 import type { ShareSheet } from './shareSheet';
 
 /** Everything that the app needs from the device. The entry point supplies it. */
@@ -29,6 +30,7 @@ export interface AppServices {
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   network: NetworkMonitor;
+  serverTransport: ServerTransport;
 
   imageFiles: ImageFiles;
   imageEncoder: ImageEncoder;

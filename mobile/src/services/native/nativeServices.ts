@@ -14,6 +14,7 @@ import { NativePdfView } from './NativePdfView';
 import { createNetworkMonitor } from './networkMonitor';
 import { pdfRenderer } from './pdfRenderer';
 import { secureStorage } from './secureStorage';
+import { serverTransport } from './serverTransport';
 import { shareSheet } from './shareSheet';
 import { subscribeToUncaughtErrors } from './uncaughtErrors';
 
@@ -31,6 +32,7 @@ export function createNativeServices(): AppServices {
     storage: AsyncStorage,
     secureStorage,
     network: createNetworkMonitor(),
+    serverTransport,
 
     imageFiles,
     imageEncoder,
