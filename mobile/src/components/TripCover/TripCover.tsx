@@ -1,9 +1,8 @@
 import { StyleSheet, Text, View } from 'react-native';
 
+import { DEFAULT_COVER_EMOJI } from '../../domain/coverEmoji';
 import type { Trip } from '../../domain/records';
 import { getCoverColorName, type TextVariant, useTheme } from '../../theme';
-
-export const DEFAULT_COVER_EMOJI = '🧳';
 
 const MAX_LARGE_TITLE_LENGTH = 24;
 

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
 import { Touchable } from '../../components/Touchable';
-import { CoverEmoji, DEFAULT_COVER_EMOJI } from '../../components/TripCover';
+import { CoverEmoji } from '../../components/TripCover';
+import { DEFAULT_COVER_EMOJI } from '../../domain/coverEmoji';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
 const COVERS = [
