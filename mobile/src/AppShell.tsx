@@ -6,6 +6,7 @@ import { useRuntime } from './hooks/useRuntime';
 import { RootNavigator } from './navigation/RootNavigator';
 import { startRuntime } from './runtime/appRuntime';
 import { ErrorScreen } from './screens/errors/ErrorScreen';
+import { WriteFailureBanner } from './screens/storageFailures/WriteFailureBanner';
 
 /** The app once its data is loaded. */
 export function AppShell() {
@@ -14,9 +15,11 @@ export function AppShell() {
 
   return (
     <AppProviders>
-      <ErrorBoundary FallbackComponent={RenderErrorScreen} onError={runtime.crashLog.recordError}>
-        <RootNavigator />
-      </ErrorBoundary>
+      <WriteFailureBanner>
+        <ErrorBoundary FallbackComponent={RenderErrorScreen} onError={runtime.crashLog.recordError}>
+          <RootNavigator />
+        </ErrorBoundary>
+      </WriteFailureBanner>
     </AppProviders>
   );
 }

@@ -1,5 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { CrashLogScreen } from '../screens/settings/CrashLogScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { RecentlyDeletedScreen } from '../screens/settings/RecentlyDeletedScreen';
+import { TripDetailScreen } from '../screens/tripDetail/TripDetailScreen';
 import type { MainRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -10,6 +16,12 @@ export function MainNavigator() {
     // Swipe-back starts at the edge only, so that it does not compete with drags and maps.
     <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="CrashLog" component={CrashLogScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );
 }

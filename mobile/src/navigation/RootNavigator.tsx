@@ -4,7 +4,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { PdfPreviewScreen } from '../screens/export/PdfPreviewScreen';
+import { ChangeCoverScreen } from '../screens/tripForms/ChangeCoverScreen';
+import { DuplicateTripScreen } from '../screens/tripForms/DuplicateTripScreen';
+import { EditDatesScreen } from '../screens/tripForms/EditDatesScreen';
+import { EditDayScreen } from '../screens/tripForms/EditDayScreen';
 import { NewTripScreen } from '../screens/tripForms/NewTripScreen';
+import { RenameTripScreen } from '../screens/tripForms/RenameTripScreen';
 import { useTheme } from '../theme';
 import { MainNavigator } from './MainNavigator';
 import { getSheetOptions } from './presentations';
@@ -26,6 +31,11 @@ export function RootNavigator() {
         <Stack.Group screenOptions={sheetOptions}>
           <Stack.Screen name="NewTrip" component={NewTripScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="RenameTrip" component={RenameTripScreen} />
+          <Stack.Screen name="ChangeCover" component={ChangeCoverScreen} />
+          <Stack.Screen name="EditDates" component={EditDatesScreen} />
+          <Stack.Screen name="DuplicateTrip" component={DuplicateTripScreen} />
+          <Stack.Screen name="EditDay" component={EditDayScreen} />
         </Stack.Group>
         {/* Full-screen views use vertical swipes themselves. */}
         <Stack.Group screenOptions={{ ...sheetOptions, gestureEnabled: false }}>
