@@ -52,10 +52,10 @@ function buildGutter({ kind, payload }: Block, formatter: Formatter): string {
   if (kind !== 'time') {
     return buildParagraph('kind', kind);
   }
-  const start = `<time>${escapeHtml(formatter.formatTime(payload.start))}</time>`;
-  return payload.end === null
-    ? start
-    : `${start} <time class="end">– ${escapeHtml(formatter.formatTime(payload.end))}</time>`;
+  return (
+    buildParagraph('start-time', formatter.formatTime(payload.start)) +
+    buildParagraph('end-time', payload.end && `– ${formatter.formatTime(payload.end)}`)
+  );
 }
 
 function buildContent({ kind, payload }: Block): string {

@@ -3,7 +3,8 @@ import { palettes } from '../../theme/palettes';
 import { fonts, radii } from '../../theme/tokens';
 
 const colors = palettes.light;
-const GUTTER_WIDTH = '124px';
+/** Fits the widest clock format, "10:00 a. m.". */
+const GUTTER_WIDTH = '96px';
 
 // The system's fonts supply the scripts that the app's fonts lack.
 const SANS_FALLBACK = '-apple-system, sans-serif';
@@ -38,11 +39,12 @@ const HEADING_RULES = `
   .dates { margin-top: 8px; font: 400 12.5px/18px '${fonts.mono}', ${MONO_FALLBACK}; }
   .emoji { max-width: 30%; font-size: 64px; line-height: 76px; }
 
-  section { margin-top: 28px; }
-  .heading { gap: 14px; padding-bottom: 10px; border-bottom: 1px solid ${colors.textPrimary}; }
+  section { margin-top: 32px; }
+  .heading { padding-bottom: 10px; border-bottom: 1px solid ${colors.textPrimary}; }
   h2 { font: 700 21px/25px '${fonts.bold}', ${SANS_FALLBACK}; letter-spacing: -0.4px; }
   .date-tile {
     min-width: 46px;
+    margin-right: calc(${GUTTER_WIDTH} - 46px);
     padding: 6px;
     border-radius: ${radii.tile}px;
     background: ${colors.accentSubtle};
@@ -56,19 +58,16 @@ const HEADING_RULES = `
 `;
 
 const BLOCK_RULES = `
-  .block { margin-top: 9px; padding-top: 9px; border-top: 1px solid ${colors.border}; }
+  .block { margin-top: 8px; padding-top: 8px; border-top: 1px solid ${colors.border}; }
   .heading + .block, .reserves-lines + .block { margin-top: 0; border-top-color: transparent; }
   /* A gutter without height keeps the content in block flow, which WebKit paginates by line. */
   .gutter { width: ${GUTTER_WIDTH}; height: 0; }
   .content { min-height: 20px; margin-left: ${GUTTER_WIDTH}; }
   .kind { color: ${colors.textSecondary}; font: 400 10.5px/21px '${fonts.mono}', ${MONO_FALLBACK}; }
-  time {
-    color: ${colors.accentText};
-    font: 500 14px/20px '${fonts.monoMedium}', ${MONO_FALLBACK};
-    letter-spacing: -0.3px;
-    white-space: nowrap;
-  }
-  time.end { font-size: 11px; line-height: 14px; }
+  .start-time, .end-time { color: ${colors.accentText}; letter-spacing: -0.3px; white-space: nowrap; }
+  .start-time { font: 500 14px/20px '${fonts.monoMedium}', ${MONO_FALLBACK}; }
+  .end-time { font: 400 11px/14px '${fonts.mono}', ${MONO_FALLBACK}; }
+  .gutter:has(.end-time) + .content { min-height: 34px; }
 
   .name { font: 600 13.5px/20px '${fonts.semiBold}', ${SANS_FALLBACK}; }
   .note { margin-top: 3px; color: ${colors.textSecondary}; }
@@ -86,6 +85,7 @@ const BLOCK_RULES = `
   .checked .checkbox { color: ${colors.accent}; }
 
   img, .image-placeholder { display: block; margin: 9px auto 0; border-radius: ${radii.tile}px; }
+  img { border: 1px solid ${colors.border}; }
   .image-placeholder {
     padding: 32px;
     border: 1px dashed ${colors.iconMuted};
