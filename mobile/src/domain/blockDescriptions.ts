@@ -1,3 +1,4 @@
+import { type Formatter, joinMetadata } from './formatting';
 import { getLinkHost } from './links';
 import type { BlockContent, BlockKind, ChecklistItem } from './payloads';
 import type { Block } from './records';
@@ -48,14 +49,25 @@ export function formatChecklistProgress(items: readonly ChecklistItem[]): string
   return `${items.filter(item => item.done).length} of ${items.length}`;
 }
 
-/** Names who last edited a shared block: a member, "you", or `null` if that is unknown. */
-export function getLastEditorName(document: TripDocument, block: Block): string | null {
-  if (!document.trip.isShared || block.updatedBy === null) {
+/** The kind with its main detail: "Checklist · 1 of 3 done" or "Time · 14:00 – 15:30". */
+export function formatBlockSummary({ kind, payload }: BlockContent, formatter: Formatter): string {
+  return joinMetadata(
+    BLOCK_KIND_LABELS[kind],
+    kind === 'checklist' && `${formatChecklistProgress(payload.items)} done`,
+    kind === 'time' && formatter.formatTimeRange(payload),
+  );
+}
+
+/** "Edited by you · 3 Jun, 14:00", or `null` if the trip is private or the editor is unknown. */
+export function formatLastEdit(
+  { trip, members, sync }: TripDocument,
+  { updatedBy, updatedAt }: Block,
+  formatter: Formatter,
+): string | null {
+  if (!trip.isShared || updatedBy === null) {
     return null;
   }
-  if (block.updatedBy === document.sync.accountId) {
-    return 'you';
-  }
-  const editor = document.members.find(member => member.userId === block.updatedBy);
-  return editor?.displayName ?? 'a former member';
+  const member = members.find(({ userId }) => userId === updatedBy);
+  const name = updatedBy === sync.accountId ? 'you' : (member?.displayName ?? 'a former member');
+  return joinMetadata(`Edited by ${name}`, formatter.formatTimestamp(updatedAt));
 }

@@ -23,6 +23,8 @@ interface BlockFormSheetProps<Input extends FieldValues, Output> {
   params: BlockEditorParams;
   kind: BlockKind;
   form: UseFormReturn<Input, unknown, Output>;
+  /** Holds back Save while the editor is still preparing a value. */
+  isBusy?: boolean;
   createDraft: (values: Output) => BlockDraft | Promise<BlockDraft>;
   children: ReactNode;
 }
@@ -32,6 +34,7 @@ export function BlockFormSheet<Input extends FieldValues, Output>({
   params,
   kind,
   form,
+  isBusy = false,
   createDraft,
   children,
 }: BlockFormSheetProps<Input, Output>) {
@@ -59,7 +62,7 @@ export function BlockFormSheet<Input extends FieldValues, Output>({
     <FormSheet
       title={BLOCK_KIND_LABELS[kind]}
       saveLabel={isDeleted ? 'Restore' : 'Save'}
-      isSaving={form.formState.isSubmitting}
+      isSaving={isBusy || form.formState.isSubmitting}
       onSave={submitForm}>
       {isDeleted && (
         <Notice

@@ -9,3 +9,14 @@ export function buildOptionalTextSchema(
     .transform(text => text.trim() || null)
     .pipe(payloadFieldSchema);
 }
+
+/** Text that `normalizeText` rejects becomes empty, which `payloadFieldSchema` then refuses. */
+export function buildNormalizedTextSchema(
+  normalizeText: (text: string) => string | null,
+  payloadFieldSchema: z.ZodString,
+): z.ZodType<string, string> {
+  return z
+    .string()
+    .transform(text => normalizeText(text) ?? '')
+    .pipe(payloadFieldSchema);
+}

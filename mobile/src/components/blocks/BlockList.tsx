@@ -1,0 +1,124 @@
+import { type ReactElement, useCallback, useEffect, useMemo } from 'react';
+import { type ListRenderItem, StyleSheet } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { LinearTransition, type ScrollHandlerProcessed } from 'react-native-reanimated';
+import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
+
+import { reorderBlocks } from '../../domain/edits/blockPositionEdits';
+import { listBlocks } from '../../domain/ordering';
+import type { Block } from '../../domain/records';
+import type { TripDocument } from '../../domain/tripDocument';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useTripEditor } from '../../hooks/useTripEditor';
+import { durations } from '../../theme';
+import { BlockRow } from './BlockRow';
+import { useBlockDrag } from './useBlockDrag';
+import { useDisplayedBlocks } from './useDisplayedBlocks';
+import { LayoutListenersContext, useListLayout } from './useListLayout';
+import { useScrollToBlock } from './useScrollToBlock';
+
+/** Enough of the shortest rows to fill a screen. */
+const INITIAL_ROW_COUNT = 7;
+/** The mounted rows span this many screens. */
+const WINDOW_SIZE = 5;
+const ROW_TRANSITION = LinearTransition.duration(durations.slow);
+const DRAGGED_CELL_STYLE = { opacity: 1 };
+
+interface BlockListProps {
+  document: TripDocument;
+  /** `null` lists Trip Info's own blocks. To switch lists, change the `key` too. */
+  dayId: string | null;
+  scrollToBlockId?: string;
+  upNextBlockId?: string;
+  header?: ReactElement;
+  footer?: ReactElement;
+  emptyState?: ReactElement;
+  onScroll?: ScrollHandlerProcessed;
+}
+
+/** The reorderable, virtualized blocks of a day or of Trip Info. */
+export function BlockList({
+  document,
+  dayId,
+  scrollToBlockId,
+  upNextBlockId,
+  header,
+  footer,
+  emptyState,
+  onScroll,
+}: BlockListProps) {
+  const { deviceId } = useRuntime().tripStore;
+  const editTrip = useTripEditor(document.trip.id);
+  const blocks = useMemo(() => listBlocks(document, dayId), [document, dayId]);
+  const drag = useBlockDrag(({ from, to }) => {
+    const orderedIds = reorderItems(displayedBlocks, from, to).map(block => block.id);
+    editTrip(reorderBlocks(dayId, orderedIds));
+  });
+  const { displayedBlocks, enteringBlocks, exitingBlocks } = useDisplayedBlocks(
+    blocks,
+    drag.isDragging,
+  );
+  const layout = useListLayout(displayedBlocks, onScroll);
+  const { scrollToBlock, highlightedBlockId, ...scroller } = useScrollToBlock(displayedBlocks);
+  // A horizontal swipe is left to the navigator's back gesture.
+  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]).failOffsetX([-24, 24]), []);
+
+  useEffect(() => {
+    if (scrollToBlockId) {
+      scrollToBlock(scrollToBlockId);
+    }
+  }, [scrollToBlock, scrollToBlockId]);
+
+  // Another member's new block never moves the list.
+  const addedBlockId = enteringBlocks.find(block => block.deviceId === deviceId)?.id;
+  useEffect(() => {
+    if (addedBlockId) {
+      scrollToBlock(addedBlockId);
+    }
+  }, [scrollToBlock, addedBlockId]);
+
+  const { rowGeneration } = drag;
+  const getRowKey = useCallback((block: Block) => `${block.id}:${rowGeneration}`, [rowGeneration]);
+
+  const renderRow = useCallback<ListRenderItem<Block>>(
+    ({ item: block }) => (
+      <BlockRow
+        block={block}
+        isEntering={enteringBlocks.includes(block)}
+        isExiting={exitingBlocks.includes(block)}
+        isUpNext={block.id === upNextBlockId}
+        isHighlighted={block.id === highlightedBlockId}
+      />
+    ),
+    [enteringBlocks, exitingBlocks, highlightedBlockId, upNextBlockId],
+  );
+
+  return (
+    <LayoutListenersContext value={layout.listeners}>
+      <ReorderableList
+        testID="block-list"
+        data={displayedBlocks}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        ListEmptyComponent={emptyState}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={WINDOW_SIZE}
+        panGesture={panGesture}
+        shouldUpdateActiveItem
+        cellAnimations={DRAGGED_CELL_STYLE}
+        animationDuration={durations.normal}
+        itemLayoutAnimation={ROW_TRANSITION}
+        contentContainerStyle={styles.content}
+        {...drag.listProps}
+        {...layout.listProps}
+        {...scroller.listProps}
+      />
+    </LayoutListenersContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -1,0 +1,3 @@
+export * from './BlockList';
+export * from './PinnedBlockCard';
+export * from './useAddBlock';

@@ -1,0 +1,65 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import ListRestart from 'lucide-react-native/icons/list-restart';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Phone from 'lucide-react-native/icons/phone';
+import { useCallback } from 'react';
+
+import type { Block } from '../../domain/records';
+import { useServices } from '../../hooks/useRuntime';
+import { useAppNavigation } from '../../navigation/routes';
+import type { MenuItem } from '../Menu';
+import { callNumber, openInBrowser } from './externalActions';
+import { useBlockActions } from './useBlockActions';
+
+/** Returns a function that lists the menu items that depend on a block's kind. */
+export function useKindMenuItems(tripId: string): (block: Block) => MenuItem[] {
+  const { linkOpener } = useServices();
+  const navigation = useAppNavigation();
+  const { uncheckItems } = useBlockActions(tripId);
+
+  return useCallback(
+    block => {
+      const viewerParams = { tripId, blockId: block.id };
+      switch (block.kind) {
+        case 'checklist':
+          return [{ label: 'Uncheck all', icon: ListRestart, onPress: () => uncheckItems(block) }];
+        case 'location':
+          return [
+            {
+              label: 'Open map full screen',
+              icon: Maximize2,
+              onPress: () => navigation.navigate('MapViewer', viewerParams),
+            },
+          ];
+        case 'link':
+          return [
+            {
+              label: 'Open in browser',
+              icon: ArrowUpRight,
+              onPress: () => openInBrowser(linkOpener, block.payload.url),
+            },
+          ];
+        case 'phone':
+          return [
+            {
+              label: 'Call',
+              icon: Phone,
+              onPress: () => callNumber(linkOpener, block.payload.number),
+            },
+          ];
+        case 'image':
+          return [
+            {
+              label: 'View full screen',
+              icon: Maximize2,
+              onPress: () => navigation.navigate('ImageViewer', viewerParams),
+            },
+          ];
+        case 'text':
+        case 'time':
+          return [];
+      }
+    },
+    [linkOpener, navigation, tripId, uncheckItems],
+  );
+}

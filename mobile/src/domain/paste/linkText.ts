@@ -1,0 +1,54 @@
+import { MAX_LENGTH } from '../limits';
+import { normalizeLinkUrl } from '../links';
+import { parseLocationText } from '../locationText';
+import type { BlockDraft } from '../payloads';
+import { countCodePoints } from '../text';
+
+/** Without a scheme, "ticket.pdf" and "St.Pancras" look like domains too. */
+const CERTAIN_URL_PATTERNS = [
+  /^(?:https?:\/\/|www\.)/i,
+  /^[\w.-]+\.(?:com|org|net|info|travel|app|io|co|gov|edu|eu|uk|ie|de|at|ch|fr|be|nl|es|pt|it|gr|dk|se|no|fi|is|cz|pl|ca|mx|br|au|nz|jp|kr|in)(?:[/?#]|$)/,
+  /^[a-z\d.-]+\.[a-z]{2,}\/./,
+];
+
+/** "Tickets: https://…" or a title line above a link, as share sheets write them. */
+const LABEL_BEFORE_URL = /^(.*\S)\s+(\S+)$/;
+const LABEL_BEFORE_COORDINATES = /^(.*?\S)(?::\s|\s*\n)\s*(.+)$/;
+
+/** Parses `text` that is, as a whole, a point on the map or a web address. */
+export function parseLinkOrLocation(text: string, label: string | null = null): BlockDraft | null {
+  if (text.length > MAX_LENGTH.linkUrl) {
+    return null;
+  }
+  const location = parseLocationText(text);
+  if (location?.type === 'point') {
+    const { lat, lng } = location;
+    const name = location.name ?? label ?? '';
+    const note = label === name ? null : label;
+    return { kind: 'location', payload: { name, lat, lng, address: null, note } };
+  }
+  const url = isCertainUrl(text) ? normalizeLinkUrl(text) : null;
+  return url === null ? null : { kind: 'link', payload: { url, title: label } };
+}
+
+/** Parses one short line of text that is followed by a point or a web address. */
+export function parseLabelledLinkOrLocation(text: string): BlockDraft | null {
+  if (text.length > MAX_LENGTH.linkTitle + MAX_LENGTH.linkUrl) {
+    return null;
+  }
+  for (const pattern of [LABEL_BEFORE_URL, LABEL_BEFORE_COORDINATES]) {
+    const [, prefix = '', value = ''] = pattern.exec(text) ?? [];
+    const label = prefix.replace(/(?::| [-–—|])$/, '').trim();
+    const isLabel =
+      countCodePoints(label) <= MAX_LENGTH.linkTitle && !label.split(/\s/).some(isCertainUrl);
+    const draft = isLabel && parseLinkOrLocation(value, label || null);
+    if (draft) {
+      return draft;
+    }
+  }
+  return null;
+}
+
+function isCertainUrl(text: string): boolean {
+  return !/\s/.test(text) && CERTAIN_URL_PATTERNS.some(pattern => pattern.test(text));
+}
