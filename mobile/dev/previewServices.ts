@@ -10,6 +10,7 @@ import { imageEncoder } from '../src/services/native/imageEncoder';
 import { serverTransport } from '../src/services/native/serverTransport';
 import { readPreviewSetting } from './previewSettings';
 import { imageFiles } from './services/imageFiles';
+import { imagePicker } from './services/imagePicker';
 import { linkOpener } from './services/linkOpener';
 import { network } from './services/networkMonitor';
 import { pdfRenderer } from './services/pdfRenderer';
@@ -37,6 +38,7 @@ export function createPreviewServices(): AppServices {
 
     imageFiles,
     imageEncoder,
+    imagePicker,
 
     clipboard,
     linkOpener,

@@ -37,6 +37,9 @@ export function createFakeServices({ server = new MemoryServer(() => new Date(NO
     serverTransport: createFakeServerTransport(server, network),
 
     imageFiles: createMemoryImageFiles(),
+    imagePicker: {
+      pickImage: jest.fn().mockResolvedValue({ status: 'picked', uri: 'file:///tmp/a.jpg' }),
+    },
     imageEncoder: {
       encodeJpeg: jest.fn().mockResolvedValue({ base64: '/9j/2Q==', width: 600, height: 400 }),
     },

@@ -17,6 +17,8 @@ export const BLOCK_KINDS = [
 
 export type BlockKind = (typeof BLOCK_KINDS)[number];
 
+export const ITEM_COUNT_MESSAGE = `A checklist holds up to ${MAX_CHECKLIST_ITEM_COUNT} items`;
+
 const clockTimeSchema = z.string().regex(/^(?:[01]\d|2[0-3]):[0-5]\d$/, 'Choose a time');
 
 function buildDegreesSchema(fieldName: string, limit: number): z.ZodNumber {
@@ -36,9 +38,7 @@ export const payloadSchemas = {
   text: z.object({ body: buildTextSchema(MAX_LENGTH.textBody) }),
   checklist: z.object({
     title: buildTextSchema(MAX_LENGTH.checklistTitle).nullable(),
-    items: z
-      .array(checklistItemSchema)
-      .max(MAX_CHECKLIST_ITEM_COUNT, `A checklist holds up to ${MAX_CHECKLIST_ITEM_COUNT} items`),
+    items: z.array(checklistItemSchema).max(MAX_CHECKLIST_ITEM_COUNT, ITEM_COUNT_MESSAGE),
   }),
   location: z.object({
     name: buildTextSchema(MAX_LENGTH.locationName).min(1, 'Give this place a name'),

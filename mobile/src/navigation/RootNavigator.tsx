@@ -2,8 +2,10 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { BlockEditorScreen } from '../screens/blockEditor/BlockEditorScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { PdfPreviewScreen } from '../screens/export/PdfPreviewScreen';
+import { ImageViewerScreen } from '../screens/imageViewer/ImageViewerScreen';
 import { ChangeCoverScreen } from '../screens/tripForms/ChangeCoverScreen';
 import { DuplicateTripScreen } from '../screens/tripForms/DuplicateTripScreen';
 import { EditDatesScreen } from '../screens/tripForms/EditDatesScreen';
@@ -30,6 +32,7 @@ export function RootNavigator() {
         <Stack.Screen name="Main" component={MainNavigator} />
         <Stack.Group screenOptions={sheetOptions}>
           <Stack.Screen name="NewTrip" component={NewTripScreen} />
+          <Stack.Screen name="BlockEditor" component={BlockEditorScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="RenameTrip" component={RenameTripScreen} />
           <Stack.Screen name="ChangeCover" component={ChangeCoverScreen} />
@@ -39,6 +42,7 @@ export function RootNavigator() {
         </Stack.Group>
         {/* Full-screen views use vertical swipes themselves. */}
         <Stack.Group screenOptions={{ ...sheetOptions, gestureEnabled: false }}>
+          <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
           <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
         </Stack.Group>
       </Stack.Navigator>

@@ -5,6 +5,7 @@ import type { Clipboard } from './clipboard';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { ImageEncoder } from './imageEncoder';
 import type { ImageFiles } from './imageFiles';
+import type { ImagePicker } from './imagePicker';
 import type { KeyValueStorage, SecureStorage } from './keyValueStorage';
 import type { LinkOpener } from './linkOpener';
 import type { NetworkMonitor } from './networkMonitor';
@@ -34,6 +35,7 @@ export interface AppServices {
 
   imageFiles: ImageFiles;
   imageEncoder: ImageEncoder;
+  imagePicker: ImagePicker;
 
   clipboard: Clipboard;
   linkOpener: LinkOpener;

@@ -8,6 +8,7 @@ import { readDeviceLocale } from './deviceLocale';
 import { subscribeToForeground } from './foreground';
 import { imageEncoder } from './imageEncoder';
 import { imageFiles } from './imageFiles';
+import { imagePicker } from './imagePicker';
 import { linkOpener } from './linkOpener';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativePdfView } from './NativePdfView';
@@ -36,6 +37,7 @@ export function createNativeServices(): AppServices {
 
     imageFiles,
     imageEncoder,
+    imagePicker,
 
     clipboard,
     linkOpener,
