@@ -99,7 +99,7 @@ function buildLink(className: string, url: string, text: string): string {
 function buildImage(image: Payload<'image'>, { imageUris, page }: BlockHtmlOptions): string {
   const uri = image.localUri && imageUris.get(image.localUri);
   if (!uri) {
-    return buildParagraph('image-placeholder', 'This image wasn’t available at export');
+    return buildParagraph('image-placeholder', 'Image not available');
   }
   const style = `width: ${getImageWidthPercentage(image, page).toFixed(2)}%`;
   return `<img src="${uri}" alt="${escapeHtml(image.caption ?? '')}" style="${style}">`;
