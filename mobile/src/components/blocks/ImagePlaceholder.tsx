@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -30,6 +31,11 @@ export function ImagePlaceholder({ icon, message, children }: ImagePlaceholderPr
       {children}
     </View>
   );
+}
+
+/** Stands in for an image whose file another device has yet to deliver. */
+export function PendingImagePlaceholder() {
+  return <ImagePlaceholder icon={CloudDownload} message="This image isn't on this device yet" />;
 }
 
 const useStyles = createThemedStyles(colors => ({

@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { MissingTrip } from '../../components/MissingTrip';
 import { Screen } from '../../components/Screen';
 import { listNumberedDays } from '../../domain/dayDescriptions';
+import { useLiveSync } from '../../hooks/useLiveSync';
 import { useTripDocument } from '../../hooks/useTripDocument';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { DayPlan } from './DayPlan';
@@ -16,6 +17,7 @@ export function DayDetailScreen({ route }: ScreenProps<'DayDetail'>) {
   const document = useTripDocument(tripId);
   const days = useMemo(() => listNumberedDays(document?.days ?? []), [document?.days]);
   const day = days.find(({ id }) => id === dayId);
+  useLiveSync(tripId);
 
   if (!document || document.trip.deletedAt) {
     return <MissingTrip />;

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Images from 'lucide-react-native/icons/images';
 import { useEffect, useEffectEvent } from 'react';
@@ -9,7 +8,10 @@ import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { ImagePlaceholder } from '../../../components/blocks/ImagePlaceholder';
+import {
+  ImagePlaceholder,
+  PendingImagePlaceholder,
+} from '../../../components/blocks/ImagePlaceholder';
 import { ImagePreview } from '../../../components/blocks/ImagePreview';
 import { useImageUri } from '../../../components/blocks/useImageUri';
 import { Button } from '../../../components/Button';
@@ -118,11 +120,7 @@ function ChosenImage({ image }: { image: StoredImage | null }) {
   if (!image) {
     return <ImagePlaceholder icon={ImageIcon} message="Photos you add stay available offline" />;
   }
-  return uri ? (
-    <ImagePreview uri={uri} size={image} />
-  ) : (
-    <ImagePlaceholder icon={CloudDownload} message="This image isn't on this device yet" />
-  );
+  return uri ? <ImagePreview uri={uri} size={image} /> : <PendingImagePlaceholder />;
 }
 
 const styles = StyleSheet.create({
