@@ -1,7 +1,7 @@
 export interface CloudFile {
   /** Relative to the iCloud container. */
   path: string;
-  /** Changes with the content, provided that writes are at least a second apart. */
+  /** Changes with each write. */
   version: string;
   /** Whether this device holds the latest content that it knows of. */
   isDownloaded: boolean;
