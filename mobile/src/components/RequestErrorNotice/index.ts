@@ -1,0 +1,1 @@
+export { RequestErrorNotice, showRequestError } from './RequestErrorNotice';

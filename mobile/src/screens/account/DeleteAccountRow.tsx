@@ -1,0 +1,92 @@
+import { useMutation } from '@tanstack/react-query';
+import Trash from 'lucide-react-native/icons/trash';
+import { ActivityIndicator } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Card } from '../../components/Card';
+import { type DialogOptions, useDialog } from '../../components/Dialog';
+import { Icon } from '../../components/Icon';
+import { showRequestError } from '../../components/RequestErrorNotice';
+import { Row } from '../../components/Row';
+import { showToast } from '../../components/Toast';
+import { formatCount } from '../../domain/formatting';
+import { useRequireSignIn } from '../../hooks/useAccount';
+import { useRuntime } from '../../hooks/useRuntime';
+import type { AppRuntime } from '../../runtime/appRuntime';
+import { deleteAccount, listAccountTrips, listOwnedTrips } from '../../sync/server/accountActions';
+import { countUnsentChanges } from '../../sync/server/sharedTrips';
+import { useTheme } from '../../theme';
+
+/** Renders nothing for a signed-out user. */
+export function DeleteAccountRow() {
+  const { colors } = useTheme();
+  const runtime = useRuntime();
+  const { status } = useStore(runtime.session.state);
+  const showDialog = useDialog();
+  const requireSignIn = useRequireSignIn();
+  const deletion = useMutation({
+    mutationFn: (shouldKeepCopies: boolean) => deleteAccount(runtime, { shouldKeepCopies }),
+    onSuccess: () => showToast('Your account was deleted'),
+    onError: showRequestError,
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    if (status === 'expired' && !(await requireSignIn({ reason: 'sync' }))) {
+      return;
+    }
+    const choice = await showDialog(buildConfirmation(runtime));
+    if (choice !== null) {
+      deletion.mutate(choice === 'keepCopies');
+    }
+  }
+
+  if (status === 'signedOut') {
+    return null;
+  }
+  return (
+    <Card>
+      {deletion.isPending ? (
+        <Row
+          title="Deleting your account…"
+          titleColor="danger"
+          leading={<ActivityIndicator aria-hidden color={colors.danger} />}
+        />
+      ) : (
+        <Row
+          title="Delete my account and shared data"
+          titleColor="danger"
+          leading={<Icon icon={Trash} color="danger" />}
+          trailing={null}
+          onPress={confirmDeletion}
+        />
+      )}
+    </Card>
+  );
+}
+
+function buildConfirmation(runtime: AppRuntime): DialogOptions<'keepCopies' | 'discard'> {
+  const ownedTrips = listOwnedTrips(runtime);
+  const hasOwnedTrips = ownedTrips.length > 0;
+  const hasUnsentChanges = listAccountTrips(runtime).some(
+    document => !ownedTrips.includes(document) && countUnsentChanges(document) > 0,
+  );
+  const sentences = [
+    `This erases the account ${runtime.session.state.getState().user?.email} and can't be undone.`,
+    hasOwnedTrips &&
+      `Every member loses the ${formatCount(ownedTrips.length, 'shared trip')} that you own.`,
+    hasUnsentChanges
+      ? "You leave the trips that you joined, and lose the changes that haven't synced."
+      : 'You leave the trips that you joined.',
+    'Private trips stay.',
+  ];
+  return {
+    title: 'Delete your account?',
+    message: sentences.filter(Boolean).join(' '),
+    choices: hasOwnedTrips
+      ? [
+          { label: 'Delete, keep private copies', value: 'keepCopies', tone: 'danger' },
+          { label: 'Delete without copies', value: 'discard', tone: 'danger' },
+        ]
+      : [{ label: 'Delete account', value: 'discard', tone: 'danger' }],
+  };
+}

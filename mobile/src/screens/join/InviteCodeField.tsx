@@ -1,0 +1,74 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Field } from '../../components/Field';
+import { FieldError } from '../../components/FieldError';
+import { Icon } from '../../components/Icon';
+import { TextBox } from '../../components/TextBox';
+import { TextButton } from '../../components/TextButton';
+import { showToast } from '../../components/Toast';
+import { INVITE_CODE_LENGTH, normalizeInviteCode, parseInviteCode } from '../../domain/inviteCodes';
+import { useServices } from '../../hooks/useRuntime';
+import { fonts } from '../../theme';
+
+interface InviteCodeFieldProps {
+  text: string;
+  onChange: (text: string) => void;
+}
+
+export function InviteCodeField({ text, onChange }: InviteCodeFieldProps) {
+  const { clipboard } = useServices();
+  const [submittedText, setSubmittedText] = useState<string | null>(null);
+  const isFinished =
+    text === submittedText || normalizeInviteCode(text).length >= INVITE_CODE_LENGTH;
+  const isValid = parseInviteCode(text) !== null;
+  const error = isFinished && !isValid ? describeInvalidText(text) : null;
+
+  async function pasteText(): Promise<void> {
+    const content = await clipboard.readContent();
+    if (content?.type === 'text') {
+      onChange(content.text);
+    } else {
+      showToast('Copy an invite code or link first');
+    }
+  }
+
+  return (
+    <Field label="Invite code">
+      <TextBox
+        aria-label="Invite code"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        autoFocus={text === ''}
+        enterKeyHint="done"
+        placeholder="XXXX XXXX"
+        value={text}
+        hasError={error !== null}
+        trailing={
+          text === '' ? (
+            <TextButton label="Paste" icon={ClipboardPaste} onPress={pasteText} />
+          ) : (
+            isValid && <Icon icon={CircleCheck} color="accent" />
+          )
+        }
+        onChangeText={onChange}
+        onSubmitEditing={() => setSubmittedText(text)}
+        style={styles.input}
+      />
+      <FieldError message={error} />
+    </Field>
+  );
+}
+
+function describeInvalidText(text: string): string {
+  return text.includes('/')
+    ? "This link doesn't contain an invite code"
+    : 'A code has 8 letters and digits, and never 0, O, 1, I or L';
+}
+
+const styles = StyleSheet.create({
+  input: { paddingVertical: 12, fontFamily: fonts.monoMedium, fontSize: 20, letterSpacing: 2 },
+});

@@ -1,0 +1,72 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Ticket from 'lucide-react-native/icons/ticket';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Sheet } from '../../components/Sheet';
+import { formatInviteCode, parseInviteCode } from '../../domain/inviteCodes';
+import { useIsSignInComplete, useRequireSignIn } from '../../hooks/useAccount';
+import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
+import { InviteMessageCard } from './InviteCards';
+import { InviteCodeField } from './InviteCodeField';
+import { InviteLookup } from './InviteLookup';
+
+export function JoinScreen({ route }: ScreenProps<'Join'>) {
+  const navigation = useAppNavigation();
+  const code = route.params?.code;
+  return (
+    <Sheet
+      title="Join a trip"
+      height="content"
+      leading={false}
+      trailing={<IconButton icon={X} label="Close" tone="muted" onPress={navigation.goBack} />}>
+      <JoinForm key={code} initialText={code ? formatInviteCode(code) : ''} />
+    </Sheet>
+  );
+}
+
+function JoinForm({ initialText }: { initialText: string }) {
+  const isSignedIn = useIsSignInComplete();
+  const requireSignIn = useRequireSignIn();
+  const [text, setText] = useState(initialText);
+  const code = parseInviteCode(text);
+
+  function changeText(enteredText: string): void {
+    const enteredCode = parseInviteCode(enteredText);
+    setText(enteredCode ? formatInviteCode(enteredCode) : enteredText);
+    if (enteredCode && enteredCode !== code) {
+      Keyboard.dismiss();
+    }
+  }
+
+  return (
+    <>
+      <InviteCodeField text={text} onChange={changeText} />
+      {!code && (
+        <InviteMessageCard
+          icon={Ticket}
+          title="Got an invite?"
+          message="Type its code, or paste the link that the trip's owner sent you."
+        />
+      )}
+      {code && !isSignedIn && (
+        <>
+          <InviteMessageCard
+            icon={Lock}
+            title="Sign in to see this trip"
+            message="Shared trips need an account. All it takes is your email address."
+          />
+          <Button
+            label="Sign in to join"
+            size="large"
+            onPress={() => requireSignIn({ reason: 'join', inviteCode: code })}
+          />
+        </>
+      )}
+      {code && isSignedIn && <InviteLookup key={code} code={code} />}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { useMutation } from '@tanstack/react-query';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Lock from 'lucide-react-native/icons/lock';
+import Users from 'lucide-react-native/icons/users';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { IconTile } from '../../components/IconTile';
+import { RequestErrorNotice } from '../../components/RequestErrorNotice';
+import { RowGroup } from '../../components/RowGroup';
+import { Text } from '../../components/Text';
+import { MAX_MEMBER_COUNT } from '../../domain/limits';
+import type { Trip } from '../../domain/records';
+import { useRequireSignIn } from '../../hooks/useAccount';
+import { useRuntime } from '../../hooks/useRuntime';
+import { shareTrip } from '../../sync/server/tripActions';
+import { spacing } from '../../theme';
+import { ShareHero } from './ShareHero';
+
+const TERMS = [
+  {
+    icon: CloudUpload,
+    title: "It moves to Daystack's server",
+    message: 'Its days, blocks and images are stored there instead of in your iCloud.',
+  },
+  {
+    icon: Users,
+    title: 'Only people you invite see it',
+    message: `Up to ${MAX_MEMBER_COUNT} members can edit, even offline. You can remove any of them.`,
+  },
+  {
+    icon: Lock,
+    title: 'Your other trips stay private',
+    message: 'They are never sent to our server.',
+  },
+];
+
+/** Explains what sharing does to a private `trip`. Nothing is uploaded before the user agrees. */
+export function ShareConsent({ trip }: { trip: Trip }) {
+  const runtime = useRuntime();
+  const requireSignIn = useRequireSignIn();
+  const share = useMutation({ mutationFn: () => shareTrip(runtime, trip.id) });
+
+  async function signInAndShare(): Promise<void> {
+    if (await requireSignIn({ reason: 'share' })) {
+      share.mutate();
+    }
+  }
+
+  return (
+    <>
+      <ShareHero trip={trip} />
+      <RowGroup>
+        {TERMS.map(({ icon, title, message }) => (
+          <View key={title} style={styles.term}>
+            <IconTile icon={icon} />
+            <View style={styles.termText}>
+              <Text variant="bodyStrong">{title}</Text>
+              <Text variant="secondary" color="textSecondary">
+                {message}
+              </Text>
+            </View>
+          </View>
+        ))}
+      </RowGroup>
+      <View style={styles.footer}>
+        <RequestErrorNotice error={share.error} />
+        <Text variant="secondary" color="textSecondary" align="center">
+          Nothing is uploaded until you share.
+        </Text>
+        <Button
+          label="Share this trip"
+          size="large"
+          isBusy={share.isPending}
+          onPress={signInAndShare}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  term: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 14,
+  },
+  termText: { flex: 1, gap: 2 },
+  footer: { gap: spacing.md, marginTop: 'auto' },
+});
