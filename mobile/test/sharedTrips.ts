@@ -44,3 +44,8 @@ export async function shareWithMember(document: TripDocument) {
   await Promise.all([owner.tripStore.flushWrites(), member.tripStore.flushWrites()]);
   return { owner, member };
 }
+
+/** Returns bytes that the in-memory server accepts as a JPEG. They differ for each `content`. */
+export function buildJpegBytes(content = 'photo') {
+  return new Uint8Array([0xff, 0xd8, ...Buffer.from(content)]).buffer;
+}

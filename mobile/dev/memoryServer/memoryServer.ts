@@ -1,7 +1,6 @@
 import type { AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 
 import type { User } from '../../src/api/account';
-import type { Schemas } from '../../src/api/apiClient';
 import type { ServerTransport, Socket, SocketListener } from '../../src/services/serverTransport';
 import { Accounts } from './accounts';
 import { Invites } from './invites';
@@ -63,7 +62,7 @@ export class MemoryServer implements ServerTransport {
   private routeRequest(config: InternalAxiosRequestConfig): unknown {
     const { accounts } = this;
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
-    switch (config.url) {
+    switch (config.url ?? '') {
       case '/auth/request-code':
         return accounts.requestCode(body);
       case '/auth/verify':

@@ -87,6 +87,7 @@ export class ImageSync {
   private async runTransfers(): Promise<void> {
     const failedKeys = new Set<string>();
     const errors: unknown[] = [];
+    this.state.setState({ statuses: {} });
     let transfer = this.findNextTransfer(failedKeys);
     while (transfer) {
       const key = getTransferKey(transfer.block);

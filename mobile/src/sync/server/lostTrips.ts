@@ -58,7 +58,8 @@ export class LostTrips {
   async loadOffers(): Promise<void> {
     const { storage } = this.services;
     const keys = (await storage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX));
-    const texts = await Promise.all(keys.map(key => storage.getItem(key)));
+    // An unreadable offer stays in storage, and must not keep the app from opening.
+    const texts = await Promise.all(keys.map(key => storage.getItem(key).catch(() => null)));
     const results = texts.map(text => parseDocument(text ?? '', lostTripSchema));
     this.setTrips(results.flatMap(result => (result.isReadable ? [result.document] : [])));
   }
