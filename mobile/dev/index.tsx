@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { useEffect, useState } from 'react';
 
 import { App } from '../src/App';
+import { loadPreviewCloud } from './cloud/previewCloud';
 import { PhoneFrame } from './PhoneFrame';
 import { loadPreviewFonts } from './previewFonts';
 import { createPreviewServices } from './previewServices';
@@ -15,7 +16,7 @@ const services = createPreviewServices();
 function Preview() {
   const [isPrepared, setIsPrepared] = useState(false);
   useEffect(() => {
-    void Promise.all([loadPreviewFonts(), addSampleTrips(services)]).then(() =>
+    void Promise.all([loadPreviewFonts(), loadPreviewCloud(), addSampleTrips(services)]).then(() =>
       setIsPrepared(true),
     );
   }, []);

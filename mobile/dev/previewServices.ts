@@ -8,6 +8,8 @@ import { readDeviceLocale } from '../src/services/native/deviceLocale';
 import { subscribeToForeground } from '../src/services/native/foreground';
 import { imageEncoder } from '../src/services/native/imageEncoder';
 import { serverTransport } from '../src/services/native/serverTransport';
+import { cloudStore } from './cloud/previewCloud';
+import { getDeviceStorage } from './previewDevice';
 import { readPreviewSetting } from './previewSettings';
 import { imageFiles } from './services/imageFiles';
 import { imagePicker } from './services/imagePicker';
@@ -31,8 +33,9 @@ export function createPreviewServices(): AppServices {
     subscribeToForeground,
     subscribeToUncaughtErrors,
 
-    storage: AsyncStorage,
-    secureStorage,
+    storage: getDeviceStorage('daystack-storage', AsyncStorage),
+    secureStorage: getDeviceStorage('daystack-keychain', secureStorage),
+    cloudStore,
     network,
     serverTransport,
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MemoryCloudStore } from '../dev/cloud/memoryCloudStore';
 import { MemoryServer } from '../dev/memoryServer';
 import type { AppServices } from '../src/services/appServices';
 import { NOW } from './builders';
@@ -33,6 +34,7 @@ export function createFakeServices({ server = new MemoryServer(() => new Date(NO
 
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
+    cloudStore: new MemoryCloudStore(),
     network,
     serverTransport: createFakeServerTransport(server, network),
 

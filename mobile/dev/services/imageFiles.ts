@@ -1,8 +1,9 @@
 import { createStore, del, entries, get, set } from 'idb-keyval';
 
 import type { ImageFiles } from '../../src/services/imageFiles';
+import { getDeviceDatabaseName } from '../previewDevice';
 
-const database = createStore('daystack-images', 'files');
+const database = createStore(getDeviceDatabaseName('daystack-images'), 'files');
 
 function createImageUri(bytes: ArrayBuffer): string {
   return URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }));

@@ -1,7 +1,8 @@
 import type { NetworkMonitor } from '../../src/services/networkMonitor';
+import { isOfflineRequested } from '../cloud/previewCloud';
 
 export const network: NetworkMonitor = {
-  isConnected: () => navigator.onLine,
+  isConnected: () => navigator.onLine && !isOfflineRequested,
   subscribe(listener) {
     const controller = new AbortController();
     window.addEventListener('online', () => listener(), { signal: controller.signal });

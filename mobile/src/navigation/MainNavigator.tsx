@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { CloudSyncScreen } from '../screens/cloudSync/CloudSyncScreen';
 import { DayDetailScreen } from '../screens/dayDetail/DayDetailScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
@@ -24,6 +25,7 @@ export function MainNavigator() {
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="CrashLog" component={CrashLogScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="CloudSync" component={CloudSyncScreen} />
     </Stack.Navigator>
   );
 }

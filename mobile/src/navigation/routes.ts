@@ -30,6 +30,7 @@ export type MainRoutes = {
   About: undefined;
   DayDetail: { tripId: string; dayId: string; blockId?: string };
   Share: { tripId: string };
+  CloudSync: undefined;
 };
 
 /** Sheets and full-screen views, which open above the main screens. */

@@ -6,6 +6,8 @@ import { loadDeviceId } from '../store/deviceId';
 import { ImageStore } from '../store/imageStore';
 import { loadPreferenceStore, type PreferenceStore } from '../store/preferences';
 import { TripStore } from '../store/tripStore';
+import { loadCheckpoint } from '../sync/icloud/checkpoint';
+import { CloudSync } from '../sync/icloud/cloudSync';
 import { ImageSync } from '../sync/server/imageSync';
 import { LostTrips } from '../sync/server/lostTrips';
 import { ServerSync } from '../sync/server/serverSync';
@@ -23,6 +25,7 @@ export interface AppRuntime {
   lostTrips: LostTrips;
   serverSync: ServerSync;
   imageSync: ImageSync;
+  cloudSync: CloudSync;
 }
 
 /** Reads the device's data. It makes no network request and starts no timer. */
@@ -30,9 +33,10 @@ export async function loadRuntime(services: AppServices): Promise<AppRuntime> {
   const tripStore = new TripStore(services, await loadDeviceId(services));
   const imageStore = new ImageStore(services.imageFiles, tripStore);
   const lostTrips = new LostTrips(services, tripStore, imageStore);
-  const [preferenceStore, session] = await Promise.all([
+  const [preferenceStore, session, cloudCheckpoint] = await Promise.all([
     loadPreferenceStore(services.storage),
     loadSession(services),
+    loadCheckpoint(services.storage),
     lostTrips.loadOffers(),
     tripStore.loadTrips(),
     imageStore.loadImages(),
@@ -51,6 +55,7 @@ export async function loadRuntime(services: AppServices): Promise<AppRuntime> {
     lostTrips,
     serverSync: new ServerSync(syncContext),
     imageSync: new ImageSync(syncContext),
+    cloudSync: new CloudSync({ ...services, crashLog, tripStore, imageStore }, cloudCheckpoint),
   };
 }
 
@@ -61,6 +66,7 @@ export function startRuntime(runtime: AppRuntime): () => void {
     startCleanup(runtime),
     runtime.serverSync.startSync(),
     runtime.imageSync.startSync(),
+    runtime.cloudSync.startSync(),
     () => runtime.tripStore.dispose(),
   ];
   return () => stopFunctions.forEach(stop => stop());

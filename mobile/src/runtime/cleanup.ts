@@ -6,11 +6,15 @@ const IMAGE_CLEANUP_DELAY_MS = 30_000;
 
 /** Erases a trip in Recently deleted for good. A shared trip needs the server. */
 export async function purgeTrip(runtime: AppRuntime, tripId: string): Promise<void> {
-  const { tripStore } = runtime;
-  if (tripStore.getDocument(tripId)?.trip.isShared) {
+  const { tripStore, cloudSync } = runtime;
+  const trip = tripStore.getDocument(tripId)?.trip;
+  if (trip?.isShared) {
     return eraseSharedTrip(runtime, tripId);
   }
   tripStore.removeTrip(tripId);
+  if (trip) {
+    await cloudSync.recordPurge(trip);
+  }
 }
 
 /**

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { DeviceLocale } from '../domain/formatting';
 import type { Clipboard } from './clipboard';
+import type { CloudStore } from './cloudStore';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { ImageEncoder } from './imageEncoder';
 import type { ImageFiles } from './imageFiles';
@@ -30,6 +31,7 @@ export interface AppServices {
 
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
+  cloudStore: CloudStore;
   network: NetworkMonitor;
   serverTransport: ServerTransport;
 

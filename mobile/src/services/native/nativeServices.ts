@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import type { AppServices } from '../appServices';
 import { readBuildSettings } from './buildSettings';
 import { clipboard } from './clipboard';
+import { createCloudStore } from './cloudStore';
 import { readDeviceLocale } from './deviceLocale';
 import { subscribeToForeground } from './foreground';
 import { imageEncoder } from './imageEncoder';
@@ -32,6 +33,7 @@ export function createNativeServices(): AppServices {
 
     storage: AsyncStorage,
     secureStorage,
+    cloudStore: createCloudStore(),
     network: createNetworkMonitor(),
     serverTransport,
 
