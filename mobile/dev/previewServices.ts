@@ -13,6 +13,7 @@ import { getDeviceStorage } from './previewDevice';
 import { readPreviewSetting } from './previewSettings';
 import { imageFiles } from './services/imageFiles';
 import { imagePicker } from './services/imagePicker';
+import { subscribeToLinks } from './services/incomingLinks';
 import { linkOpener } from './services/linkOpener';
 import { network } from './services/networkMonitor';
 import { pdfRenderer } from './services/pdfRenderer';
@@ -31,6 +32,7 @@ export function createPreviewServices(): AppServices {
     getNow: () => new Date(),
     createId: randomUUID,
     subscribeToForeground,
+    subscribeToLinks,
     subscribeToUncaughtErrors,
 
     storage: getDeviceStorage('daystack-storage', AsyncStorage),

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { DialogProvider } from './components/Dialog';
 import { MenuProvider } from './components/Menu';
+import { QueryProvider } from './components/QueryProvider';
 import { ThemeProvider } from './components/ThemeProvider';
 import { ToastHost } from './components/Toast';
 import { useRuntime } from './hooks/useRuntime';
@@ -17,7 +18,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
         <ThemeProvider appearance={appearance}>
           <DialogProvider>
             <MenuProvider>
-              {children}
+              <QueryProvider>{children}</QueryProvider>
               <ToastHost />
             </MenuProvider>
           </DialogProvider>

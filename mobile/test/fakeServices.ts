@@ -19,6 +19,7 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
  */
 export function createFakeServices({ server = new MemoryServer(() => new Date(NOW)) } = {}) {
   const network = createFakeNetwork();
+  const linkListeners = new Set<(url: string) => void>();
   const foregroundListeners = new Set<() => void>();
   const services = {
     appVersion: '1.0.0',
@@ -29,6 +30,10 @@ export function createFakeServices({ server = new MemoryServer(() => new Date(NO
     subscribeToForeground(listener: () => void) {
       foregroundListeners.add(listener);
       return () => void foregroundListeners.delete(listener);
+    },
+    subscribeToLinks(listener: (url: string) => void) {
+      linkListeners.add(listener);
+      return () => void linkListeners.delete(listener);
     },
     subscribeToUncaughtErrors: () => () => {},
 
@@ -73,6 +78,7 @@ export function createFakeServices({ server = new MemoryServer(() => new Date(NO
   return {
     ...services,
     server,
+    receiveLink: (url: string) => linkListeners.forEach(listener => listener(url)),
     enterForeground: () => foregroundListeners.forEach(listener => listener()),
   };
 }

@@ -82,6 +82,9 @@ export type BlockOfKind<Kind extends BlockKind> = Extract<Block, { kind: Kind }>
 export type Tombstone = z.infer<typeof tombstoneSchema>;
 export type Member = z.infer<typeof memberSchema>;
 
-export function getTripDateRange({ startDate, endDate }: Trip): DateRange | null {
+export function getTripDateRange({
+  startDate,
+  endDate,
+}: Pick<Trip, 'startDate' | 'endDate'>): DateRange | null {
   return startDate === null ? null : { startDate, endDate: endDate ?? startDate };
 }

@@ -2,10 +2,13 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { DisplayNameScreen } from '../screens/account/DisplayNameScreen';
 import { BlockEditorScreen } from '../screens/blockEditor/BlockEditorScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { PdfPreviewScreen } from '../screens/export/PdfPreviewScreen';
 import { ImageViewerScreen } from '../screens/imageViewer/ImageViewerScreen';
+import { JoinScreen } from '../screens/join/JoinScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { ChangeCoverScreen } from '../screens/tripForms/ChangeCoverScreen';
 import { DuplicateTripScreen } from '../screens/tripForms/DuplicateTripScreen';
 import { EditDatesScreen } from '../screens/tripForms/EditDatesScreen';
@@ -33,6 +36,9 @@ export function RootNavigator() {
         <Stack.Group screenOptions={sheetOptions}>
           <Stack.Screen name="NewTrip" component={NewTripScreen} />
           <Stack.Screen name="BlockEditor" component={BlockEditorScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+          <Stack.Screen name="Join" component={JoinScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="RenameTrip" component={RenameTripScreen} />
           <Stack.Screen name="ChangeCover" component={ChangeCoverScreen} />

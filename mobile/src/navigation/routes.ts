@@ -14,6 +14,12 @@ export type BlockEditorParams = { tripId: string } & (
   | { mode: 'edit'; block: Block }
 );
 
+export interface SignInParams {
+  /** What the account is needed for. */
+  reason: 'share' | 'join' | 'sync' | 'account';
+  inviteCode?: string;
+}
+
 export type TabRoutes = {
   Trips: undefined;
   Settings: undefined;
@@ -45,6 +51,8 @@ export type RootRoutes = {
   EditDay: { tripId: string; dayId: string; field: 'label' | 'date' };
   BlockEditor: BlockEditorParams;
   ImageViewer: { tripId: string; blockId: string };
+  SignIn: SignInParams;
+  DisplayName: undefined;
   Join: { code?: string } | undefined;
   /** Preselects `dayId`, or else the whole trip. */
   Export: { tripId: string; dayId?: string };

@@ -4,6 +4,7 @@ import type { AppServices } from '../services/appServices';
 import { CrashLog } from '../store/crashLog';
 import { loadDeviceId } from '../store/deviceId';
 import { ImageStore } from '../store/imageStore';
+import { loadPendingSignInStore, type PendingSignInStore } from '../store/pendingSignIn';
 import { loadPreferenceStore, type PreferenceStore } from '../store/preferences';
 import { TripStore } from '../store/tripStore';
 import { loadCheckpoint } from '../sync/icloud/checkpoint';
@@ -19,6 +20,7 @@ export interface AppRuntime {
   formatter: Formatter;
   crashLog: CrashLog;
   preferenceStore: PreferenceStore;
+  pendingSignInStore: PendingSignInStore;
   tripStore: TripStore;
   imageStore: ImageStore;
   session: Session;
@@ -33,8 +35,9 @@ export async function loadRuntime(services: AppServices): Promise<AppRuntime> {
   const tripStore = new TripStore(services, await loadDeviceId(services));
   const imageStore = new ImageStore(services.imageFiles, tripStore);
   const lostTrips = new LostTrips(services, tripStore, imageStore);
-  const [preferenceStore, session, cloudCheckpoint] = await Promise.all([
+  const [preferenceStore, pendingSignInStore, session, cloudCheckpoint] = await Promise.all([
     loadPreferenceStore(services.storage),
+    loadPendingSignInStore(services.storage, services.getNow()),
     loadSession(services),
     loadCheckpoint(services.storage),
     lostTrips.loadOffers(),
@@ -49,6 +52,7 @@ export async function loadRuntime(services: AppServices): Promise<AppRuntime> {
     formatter: createFormatter(services.locale),
     crashLog,
     preferenceStore,
+    pendingSignInStore,
     tripStore,
     imageStore,
     session,

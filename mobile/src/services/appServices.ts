@@ -26,6 +26,8 @@ export interface AppServices {
   createId: () => string;
   /** Calls `listener` when the app returns to the foreground. Returns an unsubscribe function. */
   subscribeToForeground: (listener: () => void) => () => void;
+  /** Calls `listener` with the launch link and each later one. Returns an unsubscribe function. */
+  subscribeToLinks: (listener: (url: string) => void) => () => void;
   /** Calls `listener` with each error that nothing caught. Returns an unsubscribe function. */
   subscribeToUncaughtErrors: (listener: (error: unknown) => Promise<void>) => () => void;
 

@@ -1,1 +1,2 @@
+export type { DialogOptions } from './Dialog';
 export * from './DialogProvider';

@@ -10,6 +10,7 @@ import { subscribeToForeground } from './foreground';
 import { imageEncoder } from './imageEncoder';
 import { imageFiles } from './imageFiles';
 import { imagePicker } from './imagePicker';
+import { subscribeToLinks } from './incomingLinks';
 import { linkOpener } from './linkOpener';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativePdfView } from './NativePdfView';
@@ -29,6 +30,7 @@ export function createNativeServices(): AppServices {
     getNow: () => new Date(),
     createId: randomUUID,
     subscribeToForeground,
+    subscribeToLinks,
     subscribeToUncaughtErrors,
 
     storage: AsyncStorage,
