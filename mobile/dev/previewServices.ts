@@ -11,6 +11,9 @@ import { serverTransport } from '../src/services/native/serverTransport';
 import { cloudStore } from './cloud/previewCloud';
 import { getDeviceStorage } from './previewDevice';
 import { readPreviewSetting } from './previewSettings';
+import { geocoder } from './services/geocoder';
+import { locationProvider } from './services/locationProvider';
+import { PreviewMapView } from './services/map/PreviewMapView';
 import { imageFiles } from './services/imageFiles';
 import { imagePicker } from './services/imagePicker';
 import { subscribeToLinks } from './services/incomingLinks';
@@ -44,6 +47,10 @@ export function createPreviewServices(): AppServices {
     imageFiles,
     imageEncoder,
     imagePicker,
+
+    geocoder,
+    locationProvider,
+    MapView: readPreviewSetting('map', 'on') === 'on' ? PreviewMapView : null,
 
     clipboard,
     linkOpener,

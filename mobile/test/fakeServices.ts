@@ -5,6 +5,9 @@ import { MemoryServer } from '../dev/memoryServer';
 import type { AppServices } from '../src/services/appServices';
 import { NOW } from './builders';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
+import { createFakeGeocoder } from './fakeGeocoder';
+import { createFakeLocationProvider } from './fakes/fakeLocationProvider';
+import { FakeMapView } from './fakes/FakeMapView';
 import { createFakeNetwork } from './fakes/fakeNetwork';
 import { FakePdfView } from './fakes/FakePdfView';
 import { createFakeServerTransport } from './fakes/fakeServerTransport';
@@ -50,6 +53,10 @@ export function createFakeServices({ server = new MemoryServer(() => new Date(NO
     imageEncoder: {
       encodeJpeg: jest.fn().mockResolvedValue({ base64: '/9j/2Q==', width: 600, height: 400 }),
     },
+
+    geocoder: createFakeGeocoder(),
+    locationProvider: createFakeLocationProvider(),
+    MapView: FakeMapView as AppServices['MapView'],
 
     clipboard: {
       readContent: jest.fn().mockResolvedValue(null),

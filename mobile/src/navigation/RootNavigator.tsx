@@ -13,6 +13,8 @@ import { ChangeCoverScreen } from '../screens/tripForms/ChangeCoverScreen';
 import { DuplicateTripScreen } from '../screens/tripForms/DuplicateTripScreen';
 import { EditDatesScreen } from '../screens/tripForms/EditDatesScreen';
 import { EditDayScreen } from '../screens/tripForms/EditDayScreen';
+import { MapPickerScreen } from '../screens/map/MapPickerScreen';
+import { MapViewerScreen } from '../screens/map/MapViewerScreen';
 import { NewTripScreen } from '../screens/tripForms/NewTripScreen';
 import { RenameTripScreen } from '../screens/tripForms/RenameTripScreen';
 import { useTheme } from '../theme';
@@ -49,6 +51,8 @@ export function RootNavigator() {
         {/* Full-screen views use vertical swipes themselves. */}
         <Stack.Group screenOptions={{ ...sheetOptions, gestureEnabled: false }}>
           <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
+          <Stack.Screen name="MapPicker" component={MapPickerScreen} />
+          <Stack.Screen name="MapViewer" component={MapViewerScreen} />
           <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
         </Stack.Group>
       </Stack.Navigator>

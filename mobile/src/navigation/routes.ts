@@ -2,13 +2,19 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 
+import type { GeoPoint } from '../domain/geo';
+import type { MapCamera } from '../services/mapView';
 import type { BlockKind } from '../domain/payloads';
 import type { Block } from '../domain/records';
 import type { ClipboardContent } from '../services/clipboard';
 import type { SharedFile } from '../services/shareSheet';
 
 /** A `dayId` of `null` means Trip Info. `block` is the version that the editor opens. */
-export type BlockEditorParams = { tripId: string } & (
+export type BlockEditorParams = {
+  tripId: string;
+  /** Set by the map picker when it returns. */
+  pickedPoint?: GeoPoint;
+} & (
   | { mode: 'add'; dayId: string | null; kind: BlockKind }
   | { mode: 'paste'; dayId: string | null; content: ClipboardContent }
   | { mode: 'edit'; block: Block }
@@ -57,6 +63,8 @@ export type RootRoutes = {
   /** Preselects `dayId`, or else the whole trip. */
   Export: { tripId: string; dayId?: string };
   PdfPreview: { file: SharedFile };
+  /** Opens with a pin at `point`, and returns to the editor of `editorParams`. */
+  MapPicker: { editorParams: BlockEditorParams; camera: MapCamera; point?: GeoPoint };
   /** Shows one block, one day, or else the whole trip. */
   MapViewer: { tripId: string; dayId?: string; blockId?: string };
 };

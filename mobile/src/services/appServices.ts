@@ -1,6 +1,9 @@
 import type { ComponentType } from 'react';
 
 import type { DeviceLocale } from '../domain/formatting';
+import type { Geocoder } from '../geocoding/geocoder';
+import type { LocationProvider } from './locationProvider';
+import type { MapViewProps } from './mapView';
 import type { Clipboard } from './clipboard';
 import type { CloudStore } from './cloudStore';
 import type { DateTimePickerProps } from './dateTimePicker';
@@ -40,6 +43,11 @@ export interface AppServices {
   imageFiles: ImageFiles;
   imageEncoder: ImageEncoder;
   imagePicker: ImagePicker;
+
+  geocoder: Geocoder;
+  locationProvider: LocationProvider;
+  /** `null` in a build without a tile provider. */
+  MapView: ComponentType<MapViewProps> | null;
 
   clipboard: Clipboard;
   linkOpener: LinkOpener;

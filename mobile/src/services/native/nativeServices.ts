@@ -3,6 +3,9 @@ import { randomUUID } from 'expo-crypto';
 
 import type { AppServices } from '../appServices';
 import { readBuildSettings } from './buildSettings';
+import { createOfflineGeocoder } from '../../geocoding/offlineGeocoder';
+import { locationProvider } from './locationProvider';
+import { createNativeMapView } from './map/NativeMapView';
 import { clipboard } from './clipboard';
 import { createCloudStore } from './cloudStore';
 import { readDeviceLocale } from './deviceLocale';
@@ -42,6 +45,10 @@ export function createNativeServices(): AppServices {
     imageFiles,
     imageEncoder,
     imagePicker,
+
+    geocoder: createOfflineGeocoder(),
+    locationProvider,
+    MapView: createNativeMapView(settings),
 
     clipboard,
     linkOpener,
