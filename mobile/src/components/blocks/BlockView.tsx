@@ -1,11 +1,12 @@
-import { Text } from '../Text';
 import type { BlockViewProps } from './blockViewProps';
 import { ChecklistBlockView } from './ChecklistBlockView';
 import { ImageBlockView } from './ImageBlockView';
 import { LinkBlockView } from './LinkBlockView';
+import { LocationBlockView } from './LocationBlockView';
 import { PhoneBlockView } from './PhoneBlockView';
 import { TextBlockView } from './TextBlockView';
 import { TimeBlockView } from './TimeBlockView';
+import { ViewportObserver } from './ViewportObserver';
 
 interface AnyBlockViewProps extends BlockViewProps {
   /** Whether a time block shows its time above its text. */
@@ -19,7 +20,13 @@ export function BlockView({ block, hasTimeRange, ...handlers }: AnyBlockViewProp
     case 'checklist':
       return <ChecklistBlockView block={block} {...handlers} />;
     case 'location':
-      return <Text variant="bodyStrong">{block.payload.name}</Text>;
+      return (
+        <ViewportObserver>
+          {isNearViewport => (
+            <LocationBlockView block={block} isNearViewport={isNearViewport} {...handlers} />
+          )}
+        </ViewportObserver>
+      );
     case 'link':
       return <LinkBlockView block={block} {...handlers} />;
     case 'time':

@@ -1,5 +1,5 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type {
   ReorderableListProps,
   ReorderableListReorderEvent,
@@ -26,8 +26,10 @@ export function useBlockDrag(onDrop: (move: Move) => void): BlockDrag {
   const [isLifted, setIsLifted] = useState(false);
   const [pendingMove, setPendingMove] = useState<Move | null>(null);
   const [rowGeneration, setRowGeneration] = useState(0);
+  const isDropStored = useRef(false);
 
   const liftRow = useCallback(() => {
+    isDropStored.current = false;
     setIsLifted(true);
     void impactAsync(ImpactFeedbackStyle.Medium);
   }, []);
@@ -51,7 +53,10 @@ export function useBlockDrag(onDrop: (move: Move) => void): BlockDrag {
   );
 
   function completeDrop(move: Move): void {
-    onDrop(move);
+    if (!isDropStored.current) {
+      isDropStored.current = true;
+      onDrop(move);
+    }
     setPendingMove(null);
   }
 

@@ -1,10 +1,12 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import ListRestart from 'lucide-react-native/icons/list-restart';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import { useCallback } from 'react';
 
 import type { Block } from '../../domain/records';
+import { useOpenInMapsApp } from '../../hooks/useOpenInMapsApp';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
 import type { MenuItem } from '../Menu';
@@ -15,6 +17,7 @@ import { useBlockActions } from './useBlockActions';
 export function useKindMenuItems(tripId: string): (block: Block) => MenuItem[] {
   const { linkOpener } = useServices();
   const navigation = useAppNavigation();
+  const openInMapsApp = useOpenInMapsApp();
   const { uncheckItems } = useBlockActions(tripId);
 
   return useCallback(
@@ -29,6 +32,11 @@ export function useKindMenuItems(tripId: string): (block: Block) => MenuItem[] {
               label: 'Open map full screen',
               icon: Maximize2,
               onPress: () => navigation.navigate('MapViewer', viewerParams),
+            },
+            {
+              label: 'Open in maps app',
+              icon: Navigation,
+              onPress: () => openInMapsApp(block.payload),
             },
           ];
         case 'link':
@@ -60,6 +68,6 @@ export function useKindMenuItems(tripId: string): (block: Block) => MenuItem[] {
           return [];
       }
     },
-    [linkOpener, navigation, tripId, uncheckItems],
+    [linkOpener, navigation, openInMapsApp, tripId, uncheckItems],
   );
 }

@@ -11,8 +11,8 @@ const CERTAIN_URL_PATTERNS = [
   /^[a-z\d.-]+\.[a-z]{2,}\/./,
 ];
 
-/** "Tickets: https://…" or a title line above a link, as share sheets write them. */
-const LABEL_BEFORE_URL = /^(.*\S)\s+(\S+)$/;
+/** "Tickets: https://…" or a title line above a link, but not a sentence that ends in one. */
+const LABEL_BEFORE_URL = /^(.*\S)\s+(\S*[^\s.,;:!?])$/;
 const LABEL_BEFORE_COORDINATES = /^(.*?\S)(?::\s|\s*\n)\s*(.+)$/;
 
 /** Parses `text` that is, as a whole, a point on the map or a web address. */

@@ -6,6 +6,7 @@ import type { BlockEditorParams, ScreenProps } from '../../navigation/routes';
 import { ChecklistEditor } from './checklist/ChecklistEditor';
 import { ImageEditor } from './image/ImageEditor';
 import { LinkEditor } from './LinkEditor';
+import { LocationEditor } from './location/LocationEditor';
 import { PhoneEditor } from './PhoneEditor';
 import { TextEditor } from './TextEditor';
 import { TimeEditor } from './TimeEditor';
@@ -19,7 +20,7 @@ export function BlockEditorScreen({ route: { params } }: ScreenProps<'BlockEdito
     case 'checklist':
       return <ChecklistEditor params={params} initialPayload={payload} />;
     case 'location':
-      return null;
+      return <LocationEditor params={params} initialPayload={payload} />;
     case 'link':
       return <LinkEditor params={params} initialPayload={payload} />;
     case 'time':

@@ -36,8 +36,9 @@ export function ChecklistItemField({
   const { field: doneField } = useController({ control, name: `items.${index}.done` });
   const itemNumber = index + 1;
 
-  function handleKeyPress({ nativeEvent }: TextInputKeyPressEvent): void {
-    if (nativeEvent.key === 'Backspace' && textField.value === '') {
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    if (event.nativeEvent.key === 'Backspace' && textField.value === '') {
+      event.preventDefault();
       onBackspaceWhenBlank();
     }
   }
