@@ -31,6 +31,12 @@ export class RetryingTask {
     this.runNow().catch(() => undefined);
   }
 
+  /** Requests a run and resets the backoff, for when the cause of the failures may be gone. */
+  retryNow(): void {
+    this.failureCount = 0;
+    this.requestRun();
+  }
+
   /** Runs `action` between two runs of the job. */
   runExclusive<Result>(action: () => Promise<Result>): Promise<Result> {
     return this.mutex.runExclusive(action);

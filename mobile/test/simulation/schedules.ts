@@ -1,4 +1,4 @@
-import { millisecondsInHour, millisecondsInYear } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import fc from 'fast-check';
 
 export const CLIENT_COUNT = 3;
@@ -8,7 +8,7 @@ export const CLOCK_SKEWS_MS = [
   -1,
   millisecondsInHour,
   -millisecondsInHour,
-  millisecondsInYear,
+  365 * millisecondsInDay,
 ];
 
 const EVENT_WEIGHTS = {

@@ -61,7 +61,7 @@ export class ImageSync {
   }
 
   retryTransfers(): void {
-    this.task.requestRun();
+    this.task.retryNow();
   }
 
   private startNewTransfers(documents: TripDocument[]): void {

@@ -47,7 +47,7 @@ export class ServerSync {
       subscribeToSyncTriggers(this.context, () => {
         // A socket can be dead without a close event after a suspension or a change of network.
         this.tripSyncs.forEach(({ watcher }) => watcher.closeSocket());
-        this.listTasks().forEach(task => task.requestRun());
+        this.listTasks().forEach(task => task.retryNow());
       }),
       () => this.discovery.cancelRetry(),
       () => this.tripSyncs.forEach(({ pass }) => pass.cancelRetry()),
