@@ -19,10 +19,15 @@ import {
   type TripDocument,
 } from './tripDocument';
 
-interface MergeOptions {
-  source: MergeSource;
+export interface DeviceIdentity {
   /** The ID of this device. */
   deviceId: string;
+  /** The devices from whose backups this one was restored. Their edits count as its own. */
+  formerDeviceIds?: string[];
+}
+
+interface MergeOptions extends DeviceIdentity {
+  source: MergeSource;
 }
 
 /**
@@ -34,16 +39,17 @@ interface MergeOptions {
 export function mergeRemoteChanges(
   document: TripDocument,
   remote: RecordChanges,
-  { source, deviceId }: MergeOptions,
+  { source, deviceId, formerDeviceIds = [] }: MergeOptions,
 ): TripDocument {
   const changes = resolveChanges(document, remote, source);
   if (listRecordIds(changes).length === 0) {
     return document;
   }
   const replacements = indexById([...changes.blocks, ...changes.tombstones]);
+  const ownDeviceIds = new Set([deviceId, ...formerDeviceIds]);
   const lostVersions = document.blocks.filter(block => {
     const replacement = replacements.get(block.id);
-    return block.deviceId === deviceId && replacement && isContentLost(block, replacement);
+    return ownDeviceIds.has(block.deviceId) && replacement && isContentLost(block, replacement);
   });
   return updateSyncData(applyChanges(document, changes), {
     conflicts: [...document.sync.conflicts, ...lostVersions],

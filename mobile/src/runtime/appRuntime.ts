@@ -2,7 +2,7 @@ import { loadSession, type Session } from '../api/session';
 import { createFormatter, type Formatter } from '../domain/formatting';
 import type { AppServices } from '../services/appServices';
 import { CrashLog } from '../store/crashLog';
-import { loadDeviceId } from '../store/deviceId';
+import { loadDeviceId, loadFormerDeviceIds } from '../store/deviceId';
 import { ImageStore } from '../store/imageStore';
 import { loadPendingSignInStore, type PendingSignInStore } from '../store/pendingSignIn';
 import { loadPreferenceStore, type PreferenceStore } from '../store/preferences';
@@ -32,7 +32,9 @@ export interface AppRuntime {
 
 /** Reads the device's data. It makes no network request and starts no timer. */
 export async function loadRuntime(services: AppServices): Promise<AppRuntime> {
-  const tripStore = new TripStore(services, await loadDeviceId(services));
+  const deviceId = await loadDeviceId(services);
+  const formerDeviceIds = await loadFormerDeviceIds(services, deviceId);
+  const tripStore = new TripStore(services, deviceId, formerDeviceIds);
   const imageStore = new ImageStore(services.imageFiles, tripStore);
   const lostTrips = new LostTrips(services, tripStore, imageStore);
   const [preferenceStore, pendingSignInStore, session, cloudCheckpoint] = await Promise.all([

@@ -27,6 +27,7 @@ export class TripStore {
   constructor(
     private readonly services: TripStoreServices,
     readonly deviceId: string,
+    readonly formerDeviceIds: string[] = [],
   ) {
     this.writer = new TripWriter(services.storage, (tripId, isSaved) =>
       this.recordWriteResult(tripId, isSaved),
