@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 
 import type { PulledChanges } from '../../api/changes';
-import { mergeRemoteChanges } from '../../domain/remoteChanges';
+import { type DeviceIdentity, mergeRemoteChanges } from '../../domain/remoteChanges';
 import { enqueueRecords, updateSyncData } from '../../domain/syncState';
 import { indexById, listRecordIds, type TripDocument } from '../../domain/tripDocument';
 import { listImageBlocks, setImageLocation } from './imageBlocks';
@@ -10,12 +10,16 @@ import { listImageBlocks, setImageLocation } from './imageBlocks';
 export function applyPulledChanges(
   document: TripDocument,
   changes: PulledChanges,
-  deviceId: string,
+  { deviceId, formerDeviceIds }: DeviceIdentity,
 ): TripDocument {
   if (changes.revision === document.sync.cursor) {
     return document;
   }
-  const merged = mergeRemoteChanges(document, changes, { source: 'server', deviceId });
+  const merged = mergeRemoteChanges(document, changes, {
+    source: 'server',
+    deviceId,
+    formerDeviceIds,
+  });
   const tombstones = indexById(changes.tombstones);
   const failures = Object.entries(merged.sync.failures).filter(([id]) => !tombstones.has(id));
   const members = changes.members ?? document.members;
@@ -34,7 +38,7 @@ export function applyPulledChanges(
 export function applyRestoredSnapshot(
   document: TripDocument,
   snapshot: PulledChanges,
-  deviceId: string,
+  device: DeviceIdentity,
   hasFile: (fileName: string) => boolean,
 ): TripDocument {
   const serverPaths = new Set(listImageBlocks(snapshot).map(block => block.payload.remotePath));
@@ -44,5 +48,5 @@ export function applyRestoredSnapshot(
       !serverPaths.has(remotePath) && localUri !== null && hasFile(localUri),
     { remotePath: null },
   );
-  return applyPulledChanges(enqueueRecords(reset, listRecordIds(reset)), snapshot, deviceId);
+  return applyPulledChanges(enqueueRecords(reset, listRecordIds(reset)), snapshot, device);
 }

@@ -7,6 +7,8 @@ import {
   NOW,
   TRIP_ID,
 } from '../../../test/builders';
+import { createMemoryStorage } from '../../../test/fakes/memoryStorage';
+import { loadTestRuntime } from '../../../test/loadTestRuntime';
 import {
   failWithTimeout,
   interceptRequests,
@@ -14,7 +16,7 @@ import {
   respondWithJson,
   runDuringRequest,
 } from '../../../test/serverFaults';
-import { shareWithMember } from '../../../test/sharedTrips';
+import { shareWithMember, signIn } from '../../../test/sharedTrips';
 import { addText, editText, getDocument, listTexts, syncDevices } from '../../../test/tripEditing';
 import { deleteBlock } from '../../domain/edits/blockEdits';
 import { reorderBlocks } from '../../domain/edits/blockPositionEdits';
@@ -94,6 +96,19 @@ describe('concurrent edits', () => {
     expect(listTexts(member)).toEqual(['Winner', 'Second']);
     expect(getDocument(member).sync.conflicts).toMatchObject([{ payload: { body: 'Loser' } }]);
     expect(getDocument(owner).sync.conflicts).toEqual([]);
+  });
+
+  it('offers back an unsent edit that a backup carried to a new phone', async () => {
+    const { owner, member } = await shareTwoTexts();
+    editText(owner, FIRST.id, 'Winner');
+    editText(member, FIRST.id, 'Loser');
+    const services = { ...member.services, secureStorage: createMemoryStorage() };
+    const newPhone = await loadTestRuntime({ services });
+    await signIn(newPhone, 'member@example.com');
+
+    await syncDevices(owner, newPhone);
+
+    expect(getDocument(newPhone).sync.conflicts).toMatchObject([{ payload: { body: 'Loser' } }]);
   });
 
   it('offers back an edit of a block that another member deleted', async () => {

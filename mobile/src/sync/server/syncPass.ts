@@ -36,7 +36,7 @@ export async function downloadTrip(
   const changes = await pullChanges(session.getClient(accountId), tripId, 0);
   if (changes.trip && !isStored() && session.getAccountId() === accountId) {
     const emptyDocument = updateSyncData(createTripDocument(changes.trip), { accountId });
-    tripStore.saveDocument(applyPulledChanges(emptyDocument, changes, tripStore.deviceId));
+    tripStore.saveDocument(applyPulledChanges(emptyDocument, changes, tripStore));
   }
 }
 
@@ -70,14 +70,12 @@ async function pullTrip(context: SyncContext, tripId: string): Promise<void> {
     const snapshot = await pullChanges(client, tripId, 0);
     const hasFile = (fileName: string): boolean => imageStore.getUri(fileName) !== undefined;
     tripStore.updateDocument(tripId, current =>
-      applyRestoredSnapshot(current, snapshot, tripStore.deviceId, hasFile),
+      applyRestoredSnapshot(current, snapshot, tripStore, hasFile),
     );
     return;
   }
   // Discarding a failed change resets the cursor, and then needs more than `changes` holds.
   tripStore.updateDocument(tripId, current =>
-    current.sync.cursor === cursor
-      ? applyPulledChanges(current, changes, tripStore.deviceId)
-      : current,
+    current.sync.cursor === cursor ? applyPulledChanges(current, changes, tripStore) : current,
   );
 }
