@@ -31,9 +31,9 @@ export function useExport(outline: Outline) {
 
     previewPdf() {
       clearFailure();
-      return pdfTask.startTask(file => navigation.navigate('PdfPreview', { file }));
+      void pdfTask.startTask(file => navigation.navigate('PdfPreview', { file }));
     },
-    sharePdf: () => pdfTask.startTask(file => openShareSheet(sheet => sheet.shareFile(file))),
+    sharePdf: () => void pdfTask.startTask(file => openShareSheet(sheet => sheet.shareFile(file))),
     shareCalendar: () => openShareSheet(shareCalendarFile),
     shareText: () => openShareSheet(sheet => sheet.shareText(buildPlainText(outline, formatter))),
 
