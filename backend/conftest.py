@@ -1,3 +1,4 @@
+import socket
 from uuid import uuid4
 
 import pytest
@@ -7,6 +8,7 @@ from django.utils import timezone
 
 from config.environment import parse_storage_url
 from dev.database import replace_database_name
+from dev.processes import LOOPBACK_HOST
 from tests.client import Client
 from tests.factories import MemberFactory, TripFactory
 from tests.live_api import run_live_api
@@ -65,6 +67,14 @@ def process_variables(django_db_setup, tmp_path_factory):
         "DATABASE_URL": replace_database_name(django_settings.DATABASE_URL, database_name),
         "MEDIA_STORAGE_URL": tmp_path_factory.mktemp("media").as_uri(),
     }
+
+
+@pytest.fixture(scope="session")
+def unreachable_address():
+    """A loopback address that is reserved for the tests and refuses connections."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind((LOOPBACK_HOST, 0))
+        yield f"{LOOPBACK_HOST}:{reserved_socket.getsockname()[1]}"
 
 
 @pytest.fixture(scope="session")

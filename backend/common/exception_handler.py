@@ -1,7 +1,5 @@
 import logging
 
-from django.conf import settings
-from django.core.exceptions import RequestDataTooBig
 from django.db import OperationalError as DatabaseOperationalError
 from kombu.exceptions import OperationalError as BrokerOperationalError
 from redis import RedisError
@@ -12,7 +10,6 @@ from common.errors import (
     ApiError,
     BadRequestError,
     NotAuthenticatedError,
-    RequestTooLargeError,
     ServiceUnavailableError,
     ThrottledError,
 )
@@ -48,8 +45,6 @@ def handle_exception(error: Exception, context: object) -> Response | None:
         case exceptions.APIException():
             body = {"code": error.default_code, "detail": str(error.detail)}
             return Response(body, status=error.status_code)
-        case RequestDataTooBig():
-            return _build_response(RequestTooLargeError(settings.DATA_UPLOAD_MAX_MEMORY_SIZE))
         case RedisError() | BrokerOperationalError() | DatabaseOperationalError():
             logger.error("PostgreSQL or Redis is unavailable.", exc_info=error)
             return _build_response(ServiceUnavailableError())

@@ -5,6 +5,7 @@ from typing import Any
 
 from django.core.exceptions import ImproperlyConfigured
 from django.db import OperationalError
+from redis import RedisError
 
 SENSITIVE_TEXT = re.compile(
     r"""
@@ -17,7 +18,7 @@ SENSITIVE_TEXT = re.compile(
 )
 
 # The message of any other exception can quote a value, such as a database row.
-EXCEPTIONS_WITH_SAFE_MESSAGE = (ConnectionError, ImproperlyConfigured, OperationalError)
+EXCEPTIONS_WITH_SAFE_MESSAGE = (ConnectionError, ImproperlyConfigured, OperationalError, RedisError)
 
 
 class RedactingFormatter(logging.Formatter):

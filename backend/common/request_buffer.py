@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import Awaitable, Callable
 from tempfile import SpooledTemporaryFile
 from typing import Any
@@ -5,13 +6,15 @@ from typing import Any
 import orjson
 from django.conf import settings
 
-from common.errors import ApiError, RequestTooLargeError
+from common.errors import ApiError, RequestTooLargeError, ServiceUnavailableError
 
 Message = dict[str, Any]
 Receive = Callable[[], Awaitable[Message]]
 Send = Callable[[Message], Awaitable[None]]
 
 MAX_BYTES_IN_MEMORY = 512 * 1024
+# Half of the app's request timeout.
+QUEUE_TIMEOUT_SECONDS = 5
 
 
 class RequestBuffer:
@@ -22,6 +25,7 @@ class RequestBuffer:
 
     def __init__(self, application: Callable[..., Awaitable[None]]) -> None:
         self.application = application
+        self.free_threads = asyncio.Semaphore(settings.REQUEST_THREAD_COUNT)
 
     async def __call__(self, scope: Message, receive: Receive, send: Send) -> None:
         is_image_upload = scope["method"] == "PUT"
@@ -47,7 +51,24 @@ class RequestBuffer:
             # Django reads as many bytes as Content-Length declares, and a chunked request has none.
             headers = [header for header in scope["headers"] if header[0] != b"content-length"]
             headers.append((b"content-length", b"%d" % body.tell()))
-            await self.application({**scope, "headers": headers}, receive_buffered_body, send)
+            await self._run_application({**scope, "headers": headers}, receive_buffered_body, send)
+
+    async def _run_application(self, scope: Message, receive: Receive, send: Send) -> None:
+        """Wait for a request thread, or answer 503 after QUEUE_TIMEOUT_SECONDS.
+
+        Without the timeout, an overloaded process would serve only requests that their clients
+        have already abandoned.
+        """
+        try:
+            async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
+                await self.free_threads.acquire()
+        except TimeoutError:
+            await _send_error(send, ServiceUnavailableError())
+            return
+        try:
+            await self.application(scope, receive, send)
+        finally:
+            self.free_threads.release()
 
 
 async def _send_error(send: Send, error: ApiError) -> None:

@@ -24,3 +24,6 @@ REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] |= {
 # Servers with different databases can share one Redis database.
 CELERY_TASK_DEFAULT_QUEUE = DATABASES["default"]["NAME"]
 CACHES["default"]["KEY_PREFIX"] = DATABASES["default"]["NAME"]
+
+# Log whole exception messages, for debugging.
+del LOGGING["formatters"]["default"]["class"]

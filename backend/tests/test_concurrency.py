@@ -1,12 +1,14 @@
 from collections import Counter
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import FIRST_COMPLETED, ThreadPoolExecutor, wait
 
 import pytest
+from django.db import transaction
 
 from accounts.models import SignInCode
 from tests.builders import LATER_TIMESTAMP, build_block, build_checklist_item, build_trip
-from tests.factories import InviteFactory, UserFactory
+from tests.factories import InviteFactory, MemberFactory, UserFactory
 from tests.live_api import map_simultaneously
+from trips.revisions import lock_trips
 
 EMAIL = "traveller@example.com"
 
@@ -22,14 +24,16 @@ def verify_simultaneously(live_api, codes):
     )
 
 
-def test_20_simultaneous_joins_leave_10_members(live_api, trip):
+@pytest.mark.parametrize("editor_count", [0, 8])
+def test_20_simultaneous_joins_leave_10_members(live_api, trip, editor_count):
+    MemberFactory.create_batch(editor_count, trip=trip)
     path = f"/invites/{InviteFactory(trip=trip).code}/join"
 
     responses = map_simultaneously(
         lambda user: live_api.send_request("POST", path, user), UserFactory.create_batch(20)
     )
 
-    assert count_statuses(responses) == {200: 9, 409: 11}
+    assert count_statuses(responses) == {200: 9 - editor_count, 409: 11 + editor_count}
     assert trip.members.count() == 10
 
 
@@ -85,3 +89,17 @@ def test_reader_polling_during_concurrent_writes_misses_nothing(live_api, trip):
 
     received_ids = {block["id"] for pull in pulls for block in pull["blocks"]}
     assert received_ids == {block["id"] for block in blocks}
+
+
+def test_request_that_finds_no_free_thread_gets_503(live_api, trip, settings):
+    request_count = settings.REQUEST_THREAD_COUNT + 1
+
+    with ThreadPoolExecutor(request_count) as executor, transaction.atomic():
+        lock_trips([trip.id])
+        writes = [
+            executor.submit(live_api.push_block, trip, build_block(trip))
+            for _ in range(request_count)
+        ]
+        wait(writes, return_when=FIRST_COMPLETED)
+
+    assert count_statuses(write.result() for write in writes) == {200: request_count - 1, 503: 1}

@@ -1,6 +1,7 @@
 """Checks openapi.yaml against the code, and a live server against openapi.yaml."""
 
 from itertools import count
+from uuid import uuid4
 
 import pytest
 import schemathesis
@@ -33,10 +34,23 @@ generation_settings = settings(
 client_addresses = (f"2001:db8::{index:x}" for index in count(1))
 
 
-def call_and_validate(case, live_api, trip):
-    """Send `case` as the owner of `trip`, with a new client address to avoid the rate limits."""
+def bind_to_trip(case, trip):
+    """Replace generated IDs, which would be refused before the records reach the database."""
     if "trip_id" in case.path_parameters:
         case.path_parameters["trip_id"] = str(trip.id)
+    match case.body:
+        case {"changes": list(changes)}:
+            for change in changes:
+                match change:
+                    case {"type": "trip", "record": {"id": str()} as record}:
+                        record["id"] = str(trip.id)
+                    case {"record": {"id": str(), "tripId": str()} as record}:
+                        record.update(id=str(uuid4()), tripId=str(trip.id))
+
+
+def call_and_validate(case, live_api, trip):
+    """Send `case` as the owner of `trip`, with a new client address to avoid the rate limits."""
+    bind_to_trip(case, trip)
     headers = {
         "Authorization": f"Bearer {create_access_token(trip.owner)}",
         "X-Forwarded-For": next(client_addresses),
@@ -62,8 +76,6 @@ def test_generated_request_gets_a_documented_response(case, live_api, trip):
 @generation_settings
 @given(case=schema.find_operation_by_id("pushChanges").as_strategy())
 def test_generated_records_are_pulled_in_the_documented_format(case, live_api, trip):
-    for change in case.body["changes"]:
-        change["record"]["id" if change["type"] == "trip" else "tripId"] = str(trip.id)
     call_and_validate(case, live_api, trip)
     pull = schema.find_operation_by_id("pullChanges").Case(path_parameters={"trip_id": trip.id})
 

@@ -1,9 +1,7 @@
-import socket
-
 import pytest
 
+from accounts.models import SignInCode
 from accounts.tokens import create_refresh_token
-from dev.processes import LOOPBACK_HOST
 from tests.builders import build_block
 from tests.live_api import run_live_api
 
@@ -11,13 +9,9 @@ pytestmark = pytest.mark.django_db(transaction=True)
 
 
 @pytest.fixture(scope="module")
-def api(process_variables):
-    """A server whose REDIS_URL names a port that is reserved but refuses connections."""
-    with socket.socket() as reserved_socket:
-        reserved_socket.bind((LOOPBACK_HOST, 0))
-        redis_url = f"redis://{LOOPBACK_HOST}:{reserved_socket.getsockname()[1]}"
-        with run_live_api(process_variables | {"REDIS_URL": redis_url}) as live_api:
-            yield live_api
+def api(process_variables, unreachable_address):
+    with run_live_api(process_variables | {"REDIS_URL": f"redis://{unreachable_address}"}) as api:
+        yield api
 
 
 def test_changes_are_saved_and_polled(api, trip):
@@ -38,6 +32,16 @@ def test_sign_in_answers_503(api, path):
         "code": "service_unavailable",
         "detail": "Daystack is temporarily unavailable. Try again in a few minutes.",
     }
+
+
+def test_code_whose_mail_cannot_be_enqueued_is_rolled_back(process_variables, unreachable_address):
+    variables = process_variables | {"CELERY_BROKER_URL": f"redis://{unreachable_address}"}
+
+    with run_live_api(variables) as api:
+        response = api.send_request("POST", "/auth/request-code", json={"email": "a@example.com"})
+
+    assert response.status_code == 503
+    assert not SignInCode.objects.exists()
 
 
 def test_access_token_is_refreshed(api, trip):

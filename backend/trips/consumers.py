@@ -44,7 +44,7 @@ class TripEventsConsumer(AsyncWebsocketConsumer):
         try:
             message = validate_data(AccessTokenSerializer, json.loads(text_data or ""))
             token = AccessToken(message["access_token"])
-        except (ValueError, ValidationError, TokenError):
+        except (ValueError, RecursionError, ValidationError, TokenError):
             await self.close(CLOSE_NOT_AUTHENTICATED)
             return
         self.is_authenticated = True

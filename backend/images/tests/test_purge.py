@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from dev.processes import run_worker, wait_until
 from images.models import Image
 from images.tasks import delete_detached_images, purge_unreferenced_images
 from tests.builders import build_image
@@ -61,10 +62,14 @@ def test_retention_restarts_when_the_image_is_uploaded_again(trip, file_path, cl
     assert file_path.exists()
 
 
-def test_erasing_a_trip_deletes_its_files(transactional_db, trip, owner_client, file_path):
+def test_real_worker_deletes_the_files_of_an_erased_trip(
+    live_api, process_variables, media_directory, trip, owner_client, file_path
+):
     owner_client.soft_delete_trip(trip)
 
-    owner_client.delete(f"/trips/{trip.id}")
+    with run_worker(process_variables | {"MEDIA_STORAGE_URL": media_directory.as_uri()}):
+        live_api.send_request("DELETE", f"/trips/{trip.id}", trip.owner)
+        wait_until(lambda: not Image.objects.exists())
 
     assert not file_path.exists()
 

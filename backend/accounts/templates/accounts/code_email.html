@@ -41,7 +41,7 @@
                   style="margin: 0; padding: 20px 0; border-radius: 16px; background: #e1f2e9; color: #0a6f4d; text-align: center;
                     font: 600 32px/36px 'JetBrains Mono', ui-monospace, Menlo, Consolas, monospace; letter-spacing: 5px">{{ code }}</p>
                 <p class="text-secondary" style="margin: 16px 0 0; color: #5d6762; font-size: 14px; line-height: 19px; text-align: center">
-                  It works once and expires in {{ lifetime_minutes }} minutes.
+                  It works once and expires in {{ lifetime_minutes }}&nbsp;minutes.
                 </p>
               </td>
             </tr>

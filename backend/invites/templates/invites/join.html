@@ -16,7 +16,7 @@
       <p class="brand">
         <svg viewBox="0 0 44 44" width="44" height="44" aria-hidden="true">
           <rect width="44" height="44" rx="12" fill="#087c56"/>
-          <path d="M12.5 13.5h19M12.5 22h19M12.5 30.5h10.5M31.5 30.5h0" stroke="#fff" stroke-width="5.5" stroke-linecap="round"/>
+          <path d="M12.5 14h19M12.5 22h19M12.5 30h11.5M31.5 30h0" stroke="#fff" stroke-width="5.2" stroke-linecap="round"/>
         </svg>
         Daystack
       </p>
