@@ -1,10 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useConfirm } from '../../components/Dialog';
+import { showRequestError } from '../../components/RequestErrorNotice';
 import { Row } from '../../components/Row';
 import { showToast } from '../../components/Toast';
 import { TripCover } from '../../components/TripCover';
@@ -26,7 +27,10 @@ export function DeletedTripCard({ trip, remainingDayCount }: DeletedTripCardProp
   const runtime = useRuntime();
   const confirm = useConfirm();
   const editTrip = useTripEditor(trip.id);
-  const [isPurging, setIsPurging] = useState(false);
+  const purge = useMutation({
+    mutationFn: () => purgeTrip(runtime, trip.id),
+    onError: showRequestError,
+  });
   const subtitle = joinMetadata(
     trip.startDate && formatTripDates(trip, runtime.formatter),
     remainingDayCount > 0 ? `${formatCount(remainingDayCount, 'day')} left` : 'Erased soon',
@@ -46,9 +50,7 @@ export function DeletedTripCard({ trip, remainingDayCount }: DeletedTripCardProp
       confirmLabel: 'Delete for good',
     });
     if (isConfirmed) {
-      setIsPurging(true);
-      await purgeTrip(runtime, trip.id).catch(runtime.crashLog.recordError);
-      setIsPurging(false);
+      purge.mutate();
     }
   }
 
@@ -61,7 +63,7 @@ export function DeletedTripCard({ trip, remainingDayCount }: DeletedTripCardProp
           accessibilityLabel={`Restore ${trip.title}`}
           icon={ArchiveRestore}
           tone="accent"
-          isDisabled={isPurging}
+          isDisabled={purge.isPending}
           onPress={restoreTrip}
           style={styles.action}
         />
@@ -69,7 +71,7 @@ export function DeletedTripCard({ trip, remainingDayCount }: DeletedTripCardProp
           label="Delete now"
           accessibilityLabel={`Delete now: ${trip.title}`}
           tone="danger"
-          isBusy={isPurging}
+          isBusy={purge.isPending}
           onPress={requestPurge}
           style={styles.action}
         />

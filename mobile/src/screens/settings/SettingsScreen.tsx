@@ -15,6 +15,9 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useTabBarInset } from '../../navigation/FloatingTabBar';
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme';
+import { AccountCard } from '../account/AccountCard';
+import { DeleteAccountRow } from '../account/DeleteAccountRow';
+import { CloudSyncRow } from '../cloudSync/CloudSyncRow';
 import { SettingsSection } from './SettingsSection';
 import { useDeletedTrips } from './useDeletedTrips';
 
@@ -37,8 +40,10 @@ export function SettingsScreen() {
         <Title>Settings</Title>
       </View>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+        <AccountCard />
         <SettingsSection title="Your data">
           <RowGroup>
+            <CloudSyncRow />
             <Row
               title="Recently deleted"
               subtitle={deletedTripCount === 0 ? 'No trips' : formatCount(deletedTripCount, 'trip')}
@@ -69,6 +74,7 @@ export function SettingsScreen() {
               onPress={() => navigation.navigate('About')}
             />
           </RowGroup>
+          <DeleteAccountRow />
         </SettingsSection>
       </ScrollView>
     </Screen>

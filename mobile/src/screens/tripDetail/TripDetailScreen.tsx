@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
+import { BlockList } from '../../components/blocks';
 import { MissingTrip } from '../../components/MissingTrip';
+import { useLiveSync } from '../../hooks/useLiveSync';
 import { useTripDocument } from '../../hooks/useTripDocument';
 import type { MainRoutes, ScreenProps } from '../../navigation/routes';
 import { DayList } from './DayList';
+import { PinnedBlockList } from './PinnedBlockList';
 import { TripCoverHeader } from './TripCoverHeader';
+import { TripInfoHeader } from './TripInfoHeader';
 import { TripTopBar } from './TripTopBar';
 
 export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>) {
@@ -14,10 +18,11 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>) {
 }
 
 /** Only Trip Info's own blocks follow the whole document; the other parts are memoized. */
-function TripDetail({ tripId }: MainRoutes['TripDetail']) {
+function TripDetail({ tripId, blockId }: MainRoutes['TripDetail']) {
   const document = useTripDocument(tripId);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
+  useLiveSync(tripId);
 
   if (!document || document.trip.deletedAt) {
     return <MissingTrip />;
@@ -25,17 +30,20 @@ function TripDetail({ tripId }: MainRoutes['TripDetail']) {
   return (
     <View style={styles.screen}>
       <TripTopBar trip={document.trip} scrollOffset={scrollOffset} />
-      <Animated.FlatList
-        data={[]}
-        renderItem={null}
+      <BlockList
+        document={document}
+        dayId={null}
+        scrollToBlockId={blockId}
         onScroll={handleScroll}
-        ListHeaderComponent={
+        header={
           <>
             <TripCoverHeader trip={document.trip} dayCount={document.days.length} />
+            <TripInfoHeader tripId={tripId} />
           </>
         }
-        ListFooterComponent={
+        footer={
           <>
+            <PinnedBlockList tripId={tripId} days={document.days} />
             <DayList tripId={tripId} days={document.days} />
           </>
         }

@@ -1,6 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Copy from 'lucide-react-native/icons/copy';
 import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
+import LogOut from 'lucide-react-native/icons/log-out';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -13,6 +14,7 @@ import type { Trip } from '../../domain/records';
 import { RETENTION_DAY_COUNT } from '../../domain/retention';
 import { formatTripDates } from '../../domain/tripDescriptions';
 import { useIsTripOwner } from '../../hooks/useIsTripOwner';
+import { useLeaveTrip } from '../../hooks/useLeaveTrip';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTripEditor } from '../../hooks/useTripEditor';
 import { useAppNavigation } from '../../navigation/routes';
@@ -32,6 +34,7 @@ export function useTripMenu(trip: Trip): () => void {
   const confirm = useConfirm();
   const editTrip = useTripEditor(trip.id);
   const isOwner = useIsTripOwner(trip.id);
+  const leaveTrip = useLeaveTrip(trip.id);
 
   async function requestDeletion(): Promise<void> {
     const consequence = trip.isShared ? 'Every member will lose this trip. ' : '';
@@ -46,6 +49,12 @@ export function useTripMenu(trip: Trip): () => void {
     }
   }
 
+  async function requestLeave(): Promise<void> {
+    if (await leaveTrip()) {
+      navigation.popTo('Tabs');
+    }
+  }
+
   return () =>
     showMenu({
       icon: Luggage,
@@ -57,12 +66,9 @@ export function useTripMenu(trip: Trip): () => void {
           onPress: () => navigation.navigate(routeName, { tripId: trip.id }),
         })),
         [
-          isOwner && {
-            label: 'Delete trip',
-            icon: Trash,
-            isDestructive: true,
-            onPress: requestDeletion,
-          },
+          isOwner
+            ? { label: 'Delete trip', icon: Trash, isDestructive: true, onPress: requestDeletion }
+            : { label: 'Leave trip', icon: LogOut, isDestructive: true, onPress: requestLeave },
         ],
       ],
     });

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { LostTripNotices } from '../../components/sync';
 import { Title } from '../../components/Title';
 import { toCalendarDate } from '../../domain/dates';
 import { useNow } from '../../hooks/useNow';
@@ -53,6 +54,7 @@ export function TripsScreen() {
         contentContainerStyle={[styles.content, { paddingBottom }]}
         ListHeaderComponent={
           <View>
+            <LostTripNotices style={styles.item} />
             {unreadableTrips.map(([tripId, reason]) => (
               <View key={tripId} style={styles.item}>
                 <UnreadableTripCard tripId={tripId} reason={reason} />
