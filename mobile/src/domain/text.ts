@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-// With the `u` flag, the surrogate range matches unpaired surrogates only.
-const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+// No `u` flag: Babel would rewrite the range so that it also consumes the preceding character.
+const PAIR_OR_UNSTORABLE_CHARACTER = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g;
 
 /** Zero-width and bidirectional marks, which come along with copied text. */
 export const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
@@ -17,7 +17,7 @@ export function truncateText(text: string, maxLength: number): string {
 
 /** Removes NUL and unpaired surrogates, which PostgreSQL cannot store. */
 export function sanitizeText(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, '');
+  return text.replace(PAIR_OR_UNSTORABLE_CHARACTER, '$1');
 }
 
 /** Builds a schema that sanitizes a string and limits it to `maxLength` code points. */
