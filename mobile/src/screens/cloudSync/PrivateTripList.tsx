@@ -2,18 +2,17 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import { SectionHeader } from '../../components/SectionHeader';
 import type { SyncState } from '../../domain/syncState';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
 import { getCloudSyncState, type PassReport } from '../../sync/icloud/cloudStatus';
 import type { Tone } from '../../theme';
+import { SettingsSection } from '../settings/SettingsSection';
 
 const SYNC_STATE_DESCRIPTIONS: Record<
   SyncState['status'],
@@ -37,8 +36,7 @@ export function PrivateTripList({ tripStatuses }: Pick<PassReport, 'tripStatuses
     return null;
   }
   return (
-    <View>
-      <SectionHeader title="Private trips" />
+    <SettingsSection title="Private trips">
       <RowGroup>
         {listedDocuments.map(document => {
           const { id: tripId, title } = document.trip;
@@ -55,6 +53,6 @@ export function PrivateTripList({ tripStatuses }: Pick<PassReport, 'tripStatuses
           );
         })}
       </RowGroup>
-    </View>
+    </SettingsSection>
   );
 }

@@ -1,16 +1,15 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useConfirm } from '../../components/Dialog';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import { SectionHeader } from '../../components/SectionHeader';
 import { showToast } from '../../components/Toast';
 import type { UnreadableReason } from '../../domain/documentParsing';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { SkippedDocument } from '../../sync/icloud/cloudStatus';
+import { SettingsSection } from '../settings/SettingsSection';
 
 const SKIP_EXPLANATIONS: Record<UnreadableReason, string> = {
   damaged: 'A copy in iCloud is damaged. Nothing here was changed.',
@@ -37,8 +36,7 @@ export function SkippedDocuments({ skippedDocuments }: { skippedDocuments: Skipp
   }
 
   return (
-    <View>
-      <SectionHeader title="Skipped" />
+    <SettingsSection title="Skipped">
       <RowGroup>
         {skippedDocuments.map(({ path, tripId, reason }) => (
           <Row
@@ -57,6 +55,6 @@ export function SkippedDocuments({ skippedDocuments }: { skippedDocuments: Skipp
           />
         )}
       </RowGroup>
-    </View>
+    </SettingsSection>
   );
 }

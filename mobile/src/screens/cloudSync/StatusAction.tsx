@@ -5,7 +5,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import type { CloudStatus } from '../../sync/icloud/cloudStatus';
 
 interface StatusActionProps {
-  status: Exclude<CloudStatus, 'offline' | 'unsupported'>;
+  status: Exclude<CloudStatus, 'unsupported'>;
 }
 
 /** The button for what the user can do next. */
@@ -50,5 +50,7 @@ export function StatusAction({ status }: StatusActionProps) {
       return <Button label="Open Settings" onPress={openSettings} />;
     case 'accountChanged':
       return <Button label="Copy trips to this account" onPress={confirmAccountChange} />;
+    case 'offline':
+      return null;
   }
 }

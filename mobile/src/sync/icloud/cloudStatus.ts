@@ -2,8 +2,9 @@ import type { UnreadableReason } from '../../domain/documentParsing';
 import type { SyncState } from '../../domain/syncState';
 import type { Timestamp } from '../../domain/timestamps';
 import type { TripDocument } from '../../domain/tripDocument';
+import type { CloudFile } from '../../services/cloudStore';
 
-/** From the most to the least pressing. */
+/** In order of precedence. */
 const TRIP_STATUSES = ['storageFull', 'failed', 'syncing', 'upToDate'] as const;
 
 /** `upToDate` means uploaded, not merely written. */
@@ -29,9 +30,19 @@ export interface CloudState extends PassReport {
   lastSyncedAt: Timestamp | null;
 }
 
+export function combineStatuses(statuses: TripStatus[]): TripStatus {
+  return TRIP_STATUSES.find(status => statuses.includes(status)) ?? 'upToDate';
+}
+
+export function getUploadStatus({ isOverQuota, isUploaded }: CloudFile): TripStatus {
+  if (isOverQuota) {
+    return 'storageFull';
+  }
+  return isUploaded ? 'upToDate' : 'syncing';
+}
+
 export function summarizePass({ tripStatuses }: PassReport, isConnected: boolean): CloudStatus {
-  const statuses = Object.values(tripStatuses);
-  const status = TRIP_STATUSES.find(candidate => statuses.includes(candidate)) ?? 'upToDate';
+  const status = combineStatuses(Object.values(tripStatuses));
   return isConnected || status === 'storageFull' ? status : 'offline';
 }
 

@@ -1,4 +1,4 @@
-import { mergeRemoteChanges } from '../../domain/remoteChanges';
+import { type DeviceIdentity, mergeRemoteChanges } from '../../domain/remoteChanges';
 import { removeConflict, updateSyncData } from '../../domain/syncState';
 import { createTripDocument, type TripDocument } from '../../domain/tripDocument';
 import type { CloudDocument } from './cloudDocument';
@@ -19,9 +19,9 @@ export function mergeReads(
     const isFromEarlierInstall = file === directory.ownDocument && !checkpoint.documents[file.path];
     for (const version of versions) {
       if (document && isFromEarlierInstall) {
-        document = storeLosingVersions(document, version, tripStore.deviceId);
+        document = storeLosingVersions(document, version, tripStore);
       }
-      document = mergeDocument(document, version, tripStore.deviceId);
+      document = mergeDocument(document, version, tripStore);
     }
   }
   return document;
@@ -30,10 +30,10 @@ export function mergeReads(
 function mergeDocument(
   local: TripDocument | undefined,
   remote: CloudDocument,
-  deviceId: string,
+  { deviceId, formerDeviceIds }: DeviceIdentity,
 ): TripDocument {
   const document = local ?? createTripDocument(remote.trip);
-  return mergeRemoteChanges(document, remote, { source: 'icloud', deviceId });
+  return mergeRemoteChanges(document, remote, { source: 'icloud', deviceId, formerDeviceIds });
 }
 
 /**
@@ -43,10 +43,10 @@ function mergeDocument(
 function storeLosingVersions(
   local: TripDocument,
   ownDocument: CloudDocument,
-  deviceId: string,
+  identity: DeviceIdentity,
 ): TripDocument {
   const earlierInstall = { ...createTripDocument(ownDocument.trip), ...ownDocument };
-  const losingVersions = mergeDocument(earlierInstall, local, deviceId).sync.conflicts;
+  const losingVersions = mergeDocument(earlierInstall, local, identity).sync.conflicts;
   if (losingVersions.length === 0) {
     return local;
   }

@@ -1,31 +1,34 @@
 import type { TripDocument } from '../../domain/tripDocument';
 import { serializeCloudDocument } from './cloudDocument';
+import type { TripStatus } from './cloudStatus';
 import { getSkipReason } from './documentReads';
 import { getFingerprint } from './fingerprint';
-import type { StepResult, TripContext } from './syncContext';
+import type { TripContext } from './syncContext';
 
 /** Writes the private trip `document` to this device's file, unless iCloud already holds it. */
 export async function writeOwnDocument(
   context: TripContext,
   document: TripDocument,
-): Promise<StepResult> {
+): Promise<TripStatus> {
   const { cloudStore, directory, checkpoint } = context;
   const { ownDocument, ownDocumentPath } = directory;
   // A file that has not been merged may hold the only copy of an earlier installation's edits.
   if (ownDocument && !ownDocument.isDownloaded) {
-    return 'pending';
+    return 'syncing';
+  }
+  if (ownDocument && getSkipReason(context, ownDocument) === 'newerFormat') {
+    return 'failed';
   }
   const fingerprint = getFingerprint(document);
-  const isUnchanged = fingerprint === checkpoint.fingerprint && !isDocumentMissing(context);
-  if (isUnchanged || (ownDocument && getSkipReason(context, ownDocument) === 'newerFormat')) {
-    return 'synced';
+  if (fingerprint === checkpoint.fingerprint && !isDocumentMissing(context)) {
+    return 'upToDate';
   }
 
   await context.assertSameAccount();
   const version = await cloudStore.writeText(ownDocumentPath, serializeCloudDocument(document));
   checkpoint.documents[ownDocumentPath] = { version, skipReason: null };
   checkpoint.fingerprint = fingerprint;
-  return 'pending';
+  return 'syncing';
 }
 
 /** Whether the document that the checkpoint's fingerprint relies on is gone or unreadable. */

@@ -2,24 +2,25 @@ import { enqueueRecords, updateSyncData } from '../../domain/syncState';
 import { listRecordIds } from '../../domain/tripDocument';
 import type { CloudFile } from '../../services/cloudStore';
 import { isUploadComplete, markTripShared } from '../server/sharedTrips';
+import type { TripStatus } from './cloudStatus';
 import { deleteDocuments } from './documentDeletion';
 import { mergeReads } from './documentMerge';
 import { readChangedDocuments, recordReads } from './documentReads';
 import { downloadImages } from './imageSync';
-import type { StepResult, TripContext } from './syncContext';
+import type { TripContext } from './syncContext';
 
 /**
  * Moves this device's part of a trip from iCloud to the server, after the trip was shared on any
  * device. It writes no file.
  */
-export async function handOverTrip(context: TripContext): Promise<StepResult> {
+export async function handOverTrip(context: TripContext): Promise<TripStatus> {
   const { tripStore, tripId, checkpoint } = context;
   const { ownDocument } = context.directory;
   const ownerId = getOwnerId(context);
   if (ownDocument && !checkpoint.documents[ownDocument.path]) {
     await queueEarlierInstall(context, ownDocument, ownerId);
     if (!ownDocument.isDownloaded) {
-      return 'pending';
+      return 'syncing';
     }
   }
   tripStore.updateDocument(tripId, local => markTripShared(local, ownerId));
@@ -30,7 +31,7 @@ export async function handOverTrip(context: TripContext): Promise<StepResult> {
     return downloadImages(context, document);
   }
   await removeFromCloud(context, ownerId);
-  return 'synced';
+  return 'upToDate';
 }
 
 function getOwnerId({ tripStore, markers, tripId }: TripContext): string {

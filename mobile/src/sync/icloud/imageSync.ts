@@ -1,17 +1,18 @@
 import { listImageFileNames } from '../../domain/images';
 import type { TripDocument } from '../../domain/tripDocument';
 import type { CloudFile } from '../../services/cloudStore';
-import { combineResults, type StepResult, type TripContext } from './syncContext';
+import { combineStatuses, type TripStatus } from './cloudStatus';
+import type { TripContext } from './syncContext';
 import { getCloudPath } from './tripDirectory';
 
 /** Makes the device and iCloud each hold the images of the private trip `document`. */
 export async function syncImages(
   context: TripContext,
   document: TripDocument,
-): Promise<StepResult> {
+): Promise<TripStatus> {
   const fileNames = new Set(listImageFileNames(document));
   await deleteUnreferencedImages(context, fileNames);
-  return combineResults([
+  return combineStatuses([
     await uploadImages(context, fileNames),
     await downloadImages(context, document),
   ]);
@@ -21,33 +22,33 @@ export async function syncImages(
 export async function downloadImages(
   context: TripContext,
   document: TripDocument,
-): Promise<StepResult> {
+): Promise<TripStatus> {
   const { cloudStore, imageStore } = context;
-  let result: StepResult = 'synced';
+  let status: TripStatus = 'upToDate';
   for (const fileName of listImageFileNames(document)) {
     const file = imageStore.getUri(fileName) ? undefined : findImage(context, fileName);
     if (file?.isDownloaded) {
       await imageStore.writeBytes(fileName, await cloudStore.readBytes(file.path));
     } else if (file) {
       await cloudStore.startDownload(file.path);
-      result = 'pending';
+      status = 'syncing';
     }
   }
-  return result;
+  return status;
 }
 
-async function uploadImages(context: TripContext, fileNames: Set<string>): Promise<StepResult> {
+async function uploadImages(context: TripContext, fileNames: Set<string>): Promise<TripStatus> {
   const { cloudStore, imageStore, tripId } = context;
-  let result: StepResult = 'synced';
+  let status: TripStatus = 'upToDate';
   for (const fileName of fileNames) {
     if (imageStore.getUri(fileName) && !findImage(context, fileName)) {
       const bytes = await imageStore.readBytes(fileName);
       await context.assertSameAccount();
       await cloudStore.writeBytes(getCloudPath(tripId, fileName), bytes);
-      result = 'pending';
+      status = 'syncing';
     }
   }
-  return result;
+  return status;
 }
 
 /**

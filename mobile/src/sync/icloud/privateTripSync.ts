@@ -1,12 +1,13 @@
 import type { Timestamp } from '../../domain/timestamps';
 import type { TripDocument } from '../../domain/tripDocument';
+import { combineStatuses, type TripStatus } from './cloudStatus';
 import { mergeReads } from './documentMerge';
 import { readChangedDocuments, recordReads, resetReads } from './documentReads';
 import { writeOwnDocument } from './documentWrite';
 import { getFingerprint } from './fingerprint';
 import { syncImages } from './imageSync';
 import { eraseTrip, isPurged, keepLaterEdits, publishPurge } from './purge';
-import { combineResults, type StepResult, type TripContext } from './syncContext';
+import type { TripContext } from './syncContext';
 
 /**
  * Merges the changed documents of a private trip, then writes this device's document and images.
@@ -16,7 +17,7 @@ import { combineResults, type StepResult, type TripContext } from './syncContext
 export async function syncPrivateTrip(
   context: TripContext,
   ownPurge: Timestamp | undefined,
-): Promise<StepResult> {
+): Promise<TripStatus> {
   const { tripStore, tripId, directory } = context;
   const initialTrip = tripStore.getDocument(tripId)?.trip;
   if (!initialTrip) {
@@ -26,7 +27,7 @@ export async function syncPrivateTrip(
   const reads = await readChangedDocuments(context, directory.documents);
   // The trip was shared, purged or added during the reads, which has scheduled another pass.
   if (tripStore.getDocument(tripId)?.trip.isShared !== initialTrip?.isShared) {
-    return 'pending';
+    return 'syncing';
   }
 
   if (purge) {
@@ -46,11 +47,11 @@ export async function syncPrivateTrip(
   recordReads(context, reads);
 
   const isDownloading = directory.documents.some(file => !file.isDownloaded);
-  const results: StepResult[] = [isDownloading ? 'pending' : 'synced'];
+  const statuses: TripStatus[] = [isDownloading ? 'syncing' : 'upToDate'];
   if (document) {
-    results.push(await writeOwnDocument(context, document), await syncImages(context, document));
+    statuses.push(await writeOwnDocument(context, document), await syncImages(context, document));
   }
-  return combineResults(results);
+  return combineStatuses(statuses);
 }
 
 function saveMergedDocument(context: TripContext, merged: TripDocument): void {

@@ -1,7 +1,8 @@
 import { compareTimestamps, getNextTimestamp, type Timestamp } from '../../domain/timestamps';
 import type { TripDocument } from '../../domain/tripDocument';
+import type { TripStatus } from './cloudStatus';
 import { deleteDocuments } from './documentDeletion';
-import type { StepResult, TripContext } from './syncContext';
+import type { TripContext } from './syncContext';
 
 // A purge erases one deletion, named by its `deletionUpdatedAt`. A trip with a later value was
 // restored on a device that had not heard of the purge, and it lives on.
@@ -49,15 +50,15 @@ export function keepLaterEdits(
 }
 
 /** Erases a purged trip from the device and from iCloud, the other devices' files included. */
-export async function eraseTrip(context: TripContext): Promise<StepResult> {
+export async function eraseTrip(context: TripContext): Promise<TripStatus> {
   const { tripStore, tripId, directory } = context;
   // A document that has not been read yet may hold a restore.
   if (directory.documents.some(file => !file.isDownloaded)) {
-    return 'pending';
+    return 'syncing';
   }
   if (tripStore.getDocument(tripId)) {
     tripStore.removeTrip(tripId);
   }
   await deleteDocuments(context, directory.documents);
-  return 'synced';
+  return 'upToDate';
 }

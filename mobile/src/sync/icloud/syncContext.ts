@@ -15,19 +15,12 @@ export interface CloudSyncDependencies extends Pick<
   crashLog: CrashLog;
 }
 
-/** One trip's share of a sync pass. */
+/** What a sync pass knows about one trip. */
 export interface TripContext extends CloudSyncDependencies {
   tripId: string;
   directory: TripDirectory;
   checkpoint: TripCheckpoint;
   markers: TripMarkers;
-  /** Rejects if the iCloud account has changed since the pass started. Call it before a write. */
+  /** Rejects if the iCloud account has changed since the pass started. It guards each upload. */
   assertSameAccount: () => Promise<void>;
-}
-
-/** `pending` means that a transfer was started, or that the step waits for one. */
-export type StepResult = 'synced' | 'pending';
-
-export function combineResults(results: StepResult[]): StepResult {
-  return results.includes('pending') ? 'pending' : 'synced';
 }

@@ -3,7 +3,13 @@ import type { TripDocument } from '../../domain/tripDocument';
 import type { TripStore } from '../../store/tripStore';
 import { type Checkpoint, createTripCheckpoint } from './checkpoint';
 import type { CloudAccount } from './cloudAccount';
-import type { PassReport, SkippedDocument, TripStatus } from './cloudStatus';
+import {
+  combineStatuses,
+  getUploadStatus,
+  type PassReport,
+  type SkippedDocument,
+  type TripStatus,
+} from './cloudStatus';
 import { getSkipReason } from './documentReads';
 import { getFingerprint } from './fingerprint';
 import { handOverTrip } from './handOver';
@@ -63,13 +69,10 @@ async function syncTrip(
   const { tripStore, tripId, markers, directory } = context;
   const isShared =
     tripStore.getDocument(tripId)?.trip.isShared || markers.getMarker(tripId)?.state === 'shared';
-  const result = await (isShared ? handOverTrip(context) : syncPrivateTrip(context, ownPurge));
+  const status = await (isShared ? handOverTrip(context) : syncPrivateTrip(context, ownPurge));
 
   const files = [...directory.documents, ...directory.images];
-  if (files.some(file => file.isOverQuota)) {
-    return 'storageFull';
-  }
-  return result === 'synced' && files.every(file => file.isUploaded) ? 'upToDate' : 'syncing';
+  return combineStatuses([status, ...files.map(getUploadStatus)]);
 }
 
 function listPrivateDocuments(tripStore: TripStore): TripDocument[] {
