@@ -7,9 +7,9 @@ const MAX_WORD_COUNT = 6;
 /** Usual words of a trip's title. Several are also the names of small towns. */
 const GENERIC_WORDS = new Set(
   `a and at by for in my of on our the to via with
-  adventure anniversary beach birthday break business christmas conference day days easter family
-  friends getaway hiking holiday holidays home honeymoon rail road roadtrip ski tour trip vacation
-  visit wedding week weekend weeks work spring summer autumn fall winter
+  adventure anniversary beach birthday break business christmas city conference day days easter
+  family friends getaway hiking holiday holidays home honeymoon rail road roadtrip ski tour trip
+  vacation visit wedding week weekend weeks work spring summer autumn fall winter
   january february march april may june july august september october november december`.split(
     /\s+/,
   ),
@@ -38,7 +38,7 @@ export async function findTitlePlace(geocoder: Geocoder, title: string): Promise
     const area = (await geocoder.searchPlaces(phrase)).find(place =>
       AREA_KINDS.includes(place.kind),
     );
-    if (area && `${listDistinctiveWords(area.name).join(' ')} `.startsWith(`${phrase} `)) {
+    if (area && listDistinctiveWords(area.name).join(' ') === phrase) {
       return area;
     }
   }

@@ -5,9 +5,10 @@ import { Text } from '../../../src/components/Text';
 import { type LngLat, toGeoPoint } from '../../../src/domain/mapGeometry';
 import { buildRouteGeometry } from '../../../src/services/mapRoute';
 import type { MapViewProps } from '../../../src/services/mapView';
-import { spacing, useTheme } from '../../../src/theme';
+import { radii, spacing, useTheme } from '../../../src/theme';
 import { Basemap } from './basemap';
 import { BasemapMarker } from './BasemapMarker';
+import { MAP_COLORS } from './basemapStyle';
 
 export function BasemapView({
   camera,
@@ -35,13 +36,17 @@ export function BasemapView({
     }
     const newBasemap = new Basemap(containerRef.current, scheme);
     const { map } = newBasemap;
-    map.on('error', () => reportError());
+    let isRemoved = false;
+    // Loading that is under way when the map is removed fails, which is no map failure.
+    const handleError = () => isRemoved || reportError();
+    map.on('error', handleError);
     map.on('click', event => reportPress(event.lngLat.toArray()));
     map.on('style.load', () => {
-      map.on('moveend', () => newBasemap.loadDetail().catch(() => reportError()));
-      showBasemap(newBasemap).catch(() => reportError());
+      map.on('moveend', () => newBasemap.loadDetail().catch(handleError));
+      showBasemap(newBasemap).catch(handleError);
     });
     return () => {
+      isRemoved = true;
       setBasemap(null);
       map.remove();
     };
@@ -73,7 +78,13 @@ export function BasemapView({
             onPress={onMarkerPress}
           />
         ))}
-      <Text color="textSecondary" style={[styles.attribution, { bottom: bottomInset }]}>
+      <Text
+        aria-hidden
+        color="textSecondary"
+        style={[
+          styles.attribution,
+          { bottom: bottomInset + spacing.xs, backgroundColor: MAP_COLORS[scheme].land },
+        ]}>
         © Mapbox © OpenStreetMap
       </Text>
     </>
@@ -83,9 +94,11 @@ export function BasemapView({
 const styles = StyleSheet.create({
   attribution: {
     position: 'absolute',
-    right: spacing.md,
+    right: spacing.sm,
     fontSize: 9,
-    lineHeight: 18,
+    lineHeight: 14,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
     pointerEvents: 'none',
   },
 });

@@ -8,7 +8,8 @@ div.basemap {
   outline: none;
 }
 
+/* `!important` overrides the rule that a `box-none` parent sets on its children. */
 .basemap[data-interactive='false'],
 .basemap[data-interactive='false'] * {
-  pointer-events: none;
+  pointer-events: none !important;
 }

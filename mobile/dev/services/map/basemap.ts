@@ -16,8 +16,6 @@ const MAX_LABEL_COUNT = 300;
 export class Basemap {
   readonly map: MapLibreMap;
 
-  private hasWorldGeometry = false;
-
   constructor(
     container: HTMLElement,
     private readonly scheme: ColorScheme,
@@ -58,25 +56,20 @@ export class Basemap {
       corners.every(corner => STREET_BOUNDS.contains(corner));
     const radiusMeters = Math.max(...corners.map(corner => getDistanceMeters(center, corner)));
     this.setSourceData('places', await buildLabels(center, radiusMeters));
-    const maxZoom = await findMaxZoom(center);
-    if (maxZoom !== this.map.getMaxZoom()) {
-      this.map.setMaxZoom(maxZoom);
-    }
-    if (!hasStreets && !this.hasWorldGeometry) {
-      this.hasWorldGeometry = true;
-      const { WORLD_GEOJSON_URL } = await import('./worldGeometry');
-      this.setSourceData('world', WORLD_GEOJSON_URL);
-      // The background stands for land until the countries are drawn over it.
+    this.map.setMaxZoom(await findMaxZoom(center));
+    if (!hasStreets) {
+      const { buildWorldGeometry } = await import('./worldGeometry');
+      const [southWest, northEast] = bounds.toArray();
+      this.setSourceData('world', buildWorldGeometry([...southWest, ...northEast]));
       await this.map.once('idle');
-      this.map.setPaintProperty('background', 'background-color', MAP_COLORS[this.scheme].water);
     }
+    // The background stands for land, unless the countries are drawn over it.
+    const { land, water } = MAP_COLORS[this.scheme];
+    this.map.setPaintProperty('background', 'background-color', hasStreets ? land : water);
   }
 
-  /** Does nothing once the map has been removed. */
   setSourceData(sourceId: string, data: GeoJSON.GeoJSON | string): void {
-    if (this.map.getStyle()) {
-      this.map.getSource<GeoJSONSource>(sourceId)?.setData(data);
-    }
+    this.map.getSource<GeoJSONSource>(sourceId)?.setData(data);
   }
 }
 

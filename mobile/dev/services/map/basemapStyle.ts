@@ -5,8 +5,8 @@ import { type ColorScheme, fonts, palettes } from '../../../src/theme';
 import { STREET_SOURCE } from './streetTiles';
 
 export const MAP_COLORS = {
-  light: { land: '#e8efe9', town: '#d5e2d7', road: '#ffffff', water: '#c6dce6', park: '#cfe6d2' },
-  dark: { land: '#1f2a25', town: '#2c3b33', road: '#36443d', water: '#132b36', park: '#1d3a2b' },
+  light: { land: '#e8efe9', town: '#dfe7e0', road: '#ffffff', water: '#c6dce6', park: '#cfe6d2' },
+  dark: { land: '#1f2a25', town: '#25312b', road: '#36443d', water: '#132b36', park: '#1d3a2b' },
 };
 
 const EMPTY_SOURCE = {
@@ -35,8 +35,7 @@ function buildWorldLayers(scheme: ColorScheme): LayerSpecification[] {
       maxzoom: 12,
       paint: {
         'circle-color': town,
-        'circle-blur': 0.7,
-        'circle-radius': ['interpolate', ['exponential', 1.7], ['zoom'], 4, 2, 12, 56],
+        'circle-radius': ['interpolate', ['exponential', 1.7], ['zoom'], 4, 3, 12, 90],
       },
     },
     { id: 'borders', type: 'line', ...selectClass('country'), paint: { 'line-color': road } },

@@ -56,7 +56,10 @@ function LockableMap({
           style={StyleSheet.absoluteFill}
         />
       )}
-      <PointMap point={block.payload} isInteractive={isUnlocked} onLoadError={onLoadError} />
+      {/* As the responder, this keeps a slow pan or pinch from being the card's long press. */}
+      <View onStartShouldSetResponder={() => isUnlocked} style={styles.map}>
+        <PointMap point={block.payload} isInteractive={isUnlocked} onLoadError={onLoadError} />
+      </View>
       {isUnlocked && (
         <>
           <View style={[StyleSheet.absoluteFill, styles.unlockedBorder]} />
@@ -74,6 +77,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.input,
     backgroundColor: colors.surfaceMuted,
   },
+  map: { flex: 1, pointerEvents: 'box-none' },
   unlockedBorder: {
     borderWidth: 2,
     borderColor: colors.accent,
