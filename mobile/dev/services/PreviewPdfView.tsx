@@ -5,7 +5,8 @@ import type { PDFPageProxy } from 'unpdf/pdfjs';
 import type { PdfViewProps } from '../../src/services/pdfView';
 import { shadows, spacing } from '../../src/theme';
 
-const PIXELS_PER_POINT = 2;
+/** About twice the displayed resolution. A browser downscales a larger canvas with aliasing. */
+const PIXELS_PER_POINT = 1.2 * devicePixelRatio;
 
 async function loadPages(uri: string): Promise<PDFPageProxy[]> {
   const { getDocument } = await import('unpdf/pdfjs');

@@ -75,7 +75,7 @@ function CalendarDescription({ outline }: { outline: Outline }) {
 function Hint({ text }: { text: string }) {
   return (
     <View style={styles.hint}>
-      <Text variant="secondary" color="textSecondary" align="center">
+      <Text variant="secondary" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
         {text}
       </Text>
     </View>
