@@ -11,7 +11,7 @@ const MOVE_STEP_COUNT = 20;
 
 /** Waits until `target` has stopped moving, and returns its centre. */
 export async function getCenter(target: Locator): Promise<Point> {
-  await target.tap({ trial: true });
+  await target.hover();
   return target.evaluate(element => {
     const { x, y, width, height } = element.getBoundingClientRect();
     return { x: x + width / 2, y: y + height / 2 };
@@ -26,13 +26,19 @@ export async function startTouch(page: Page, ...startPoints: Point[]) {
 
   return {
     async moveTo(...endPoints: Point[]) {
+      // Gesture velocity needs events under 40 ms apart, which a busy machine does not deliver.
+      const startTimeMs = Date.now();
       for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
         const progress = step / MOVE_STEP_COUNT;
         const touchPoints = points.map(({ x, y }, index) => ({
           x: x + (endPoints[index].x - x) * progress,
           y: y + (endPoints[index].y - y) * progress,
         }));
-        await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+        await session.send('Input.dispatchTouchEvent', {
+          type: 'touchMove',
+          touchPoints,
+          timestamp: (startTimeMs + step * FRAME_MS) / 1000,
+        });
         await page.waitForTimeout(FRAME_MS);
       }
       points = endPoints;

@@ -3,6 +3,7 @@ import { type ReactNode, useCallback } from 'react';
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { formatBlockTitle } from '../../domain/blockDescriptions';
+import type { BlockKind } from '../../domain/payloads';
 import type { Block } from '../../domain/records';
 import { spacing } from '../../theme';
 import { Card } from '../Card';
@@ -12,6 +13,9 @@ import { BlockView } from './BlockView';
 import { CARD_BOTTOM_PADDING } from './cardLayout';
 import { useBlockActions } from './useBlockActions';
 import { useBlockMenu } from './useBlockMenu';
+
+/** A tap anywhere on these cards, outside their controls, opens the editor. */
+const TAP_TO_EDIT_KINDS: BlockKind[] = ['text', 'checklist', 'time'];
 
 interface BlockCardProps {
   block: Block;
@@ -28,10 +32,15 @@ export function BlockCard({ block, heading, badges, hasTimeRange = false, style 
   const { openEditor } = useBlockActions(block.tripId);
   const showBlockMenu = useBlockMenu(block.tripId);
   const showMenu = useCallback(() => showBlockMenu(block.id), [showBlockMenu, block.id]);
+  const editBlock = () => openEditor(block);
 
   return (
     <Card testID="block-card" style={[styles.card, style]}>
-      <Pressable accessible={false} tabIndex={-1} onLongPress={showMenu}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={TAP_TO_EDIT_KINDS.includes(block.kind) ? editBlock : undefined}
+        onLongPress={showMenu}>
         <View style={styles.topRow}>
           <View style={styles.labels}>
             {heading}
@@ -51,7 +60,7 @@ export function BlockCard({ block, heading, badges, hasTimeRange = false, style 
           <BlockView
             block={block}
             hasTimeRange={hasTimeRange}
-            onEdit={() => openEditor(block)}
+            onEdit={editBlock}
             onLongPress={showMenu}
           />
         </View>
@@ -69,8 +78,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  badges: { flexDirection: 'row', alignItems: 'center', gap: 6, marginLeft: 'auto' },
+  badges: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   content: { paddingHorizontal: spacing.lg, paddingBottom: CARD_BOTTOM_PADDING },
 });

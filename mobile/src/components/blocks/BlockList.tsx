@@ -21,6 +21,8 @@ import { useScrollToBlock } from './useScrollToBlock';
 const INITIAL_ROW_COUNT = 7;
 /** The mounted rows span this many screens. */
 const WINDOW_SIZE = 5;
+/** The share of the list's height, at each end, in which a dragged row scrolls it. */
+const AUTOSCROLL_THRESHOLD = 0.18;
 const ROW_TRANSITION = LinearTransition.duration(durations.slow);
 const DRAGGED_CELL_STYLE = { opacity: 1 };
 
@@ -58,7 +60,7 @@ export function BlockList({
     blocks,
     drag.isDragging,
   );
-  const layout = useListLayout(displayedBlocks, onScroll);
+  const layout = useListLayout(displayedBlocks, { onScroll, onScrollStep: drag.countScrollStep });
   const { scrollToBlock, highlightedBlockId, ...scroller } = useScrollToBlock(displayedBlocks);
   // A horizontal swipe is left to the navigator's back gesture.
   const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]).failOffsetX([-24, 24]), []);
@@ -104,7 +106,9 @@ export function BlockList({
         ListFooterComponent={footer}
         ListEmptyComponent={emptyState}
         initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={WINDOW_SIZE}
+        // The window grows during autoscroll, which would otherwise unmount the dragged row.
+        windowSize={WINDOW_SIZE + (drag.isDragging ? drag.scrollStepCount : 0)}
+        autoscrollThreshold={AUTOSCROLL_THRESHOLD}
         panGesture={panGesture}
         shouldUpdateActiveItem
         cellAnimations={DRAGGED_CELL_STYLE}

@@ -22,7 +22,12 @@ export function ImagePreview({ uri, size, children }: ImagePreviewProps) {
   return (
     <View style={[styles.frame, { aspectRatio }]}>
       {/* A disk cache would keep a copy of the image after its block is deleted. */}
-      <Image source={{ uri }} alt="Photo" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+      <Image
+        source={{ uri }}
+        accessibilityLabel="Photo"
+        cachePolicy="memory"
+        style={StyleSheet.absoluteFill}
+      />
       {children}
     </View>
   );

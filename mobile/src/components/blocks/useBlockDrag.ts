@@ -18,6 +18,9 @@ interface BlockDrag {
   isDragging: boolean;
   /** Part of each row's key. It changes when the rows have to lose their drag offsets. */
   rowGeneration: number;
+  /** How many times `countScrollStep` was called during the current drag. */
+  scrollStepCount: number;
+  countScrollStep: () => void;
   listProps: Pick<ReorderableListProps<Block>, 'onDragStart' | 'onDragEnd' | 'onReorder'>;
 }
 
@@ -26,17 +29,26 @@ export function useBlockDrag(onDrop: (move: Move) => void): BlockDrag {
   const [isLifted, setIsLifted] = useState(false);
   const [pendingMove, setPendingMove] = useState<Move | null>(null);
   const [rowGeneration, setRowGeneration] = useState(0);
-  const isDropStored = useRef(false);
+  const [scrollStepCount, setScrollStepCount] = useState(0);
+  const isDropExpected = useRef(false);
+
+  const countScrollStep = useCallback(() => {
+    if (isDropExpected.current) {
+      setScrollStepCount(count => count + 1);
+    }
+  }, []);
 
   const liftRow = useCallback(() => {
-    isDropStored.current = false;
+    isDropExpected.current = true;
+    setScrollStepCount(0);
     setIsLifted(true);
     void impactAsync(ImpactFeedbackStyle.Medium);
   }, []);
 
   const releaseRow = useCallback((move: Move) => {
+    isDropExpected.current = move.from !== move.to;
     setIsLifted(false);
-    setPendingMove(move.from === move.to ? null : move);
+    setPendingMove(isDropExpected.current ? move : null);
   }, []);
 
   const onDragStart = useCallback(() => {
@@ -53,8 +65,8 @@ export function useBlockDrag(onDrop: (move: Move) => void): BlockDrag {
   );
 
   function completeDrop(move: Move): void {
-    if (!isDropStored.current) {
-      isDropStored.current = true;
+    if (isDropExpected.current) {
+      isDropExpected.current = false;
       onDrop(move);
     }
     setPendingMove(null);
@@ -78,6 +90,8 @@ export function useBlockDrag(onDrop: (move: Move) => void): BlockDrag {
   return {
     isDragging: isLifted || pendingMove !== null,
     rowGeneration,
+    scrollStepCount,
+    countScrollStep,
     listProps: { onDragStart, onDragEnd, onReorder: completeDrop },
   };
 }

@@ -18,13 +18,22 @@ type LayoutListeners = Set<() => void>;
 /** The functions that the surrounding list calls when its rows may have moved in the window. */
 export const LayoutListenersContext = createContext<LayoutListeners>(new Set());
 
+interface ScrollHandlers {
+  onScroll?: ScrollHandlerProcessed;
+  /** Called after each SCROLL_STEP of scrolling. */
+  onScrollStep: () => void;
+}
+
 interface ListLayout {
   listeners: LayoutListeners;
   listProps: Pick<ReorderableListProps<Block>, 'onScroll' | 'onContentSizeChange'>;
 }
 
 /** Calls `listeners` when a list scrolls, its height changes or its `blocks` do. */
-export function useListLayout(blocks: Block[], onScroll?: ScrollHandlerProcessed): ListLayout {
+export function useListLayout(
+  blocks: Block[],
+  { onScroll, onScrollStep }: ScrollHandlers,
+): ListLayout {
   const [listeners] = useState<LayoutListeners>(() => new Set());
   const notifyListeners = useCallback(() => listeners.forEach(listener => listener()), [listeners]);
   const notifiedStep = useSharedValue(0);
@@ -34,6 +43,7 @@ export function useListLayout(blocks: Block[], onScroll?: ScrollHandlerProcessed
     if (step !== notifiedStep.get()) {
       notifiedStep.set(step);
       scheduleOnRN(notifyListeners);
+      scheduleOnRN(onScrollStep);
     }
   });
   const handleScroll = useComposedEventHandler([trackScrollStep, onScroll ?? null]);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type RefObject, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -24,10 +25,11 @@ interface BlockScroller {
   >;
 }
 
-/** Scrolls a list of `blocks` to a row and highlights it briefly. */
+/** Scrolls a list of `blocks` to a row and highlights it briefly, once its screen is focused. */
 export function useScrollToBlock(blocks: Block[]): BlockScroller {
   const list = useRef<FlatList<Block>>(null);
   const isMotionReduced = useReducedMotion();
+  const isFocused = useIsFocused();
   const [request, setRequest] = useState<ScrollRequest | null>(null);
 
   const scrollToBlock = useCallback(
@@ -44,14 +46,14 @@ export function useScrollToBlock(blocks: Block[]): BlockScroller {
   });
 
   useEffect(() => {
-    if (!request) {
+    if (!request || !isFocused) {
       return;
     }
     const timer = request.isComplete
       ? setTimeout(() => setRequest(null), HIGHLIGHT_MS)
       : setTimeout(() => attemptScroll(request.blockId), SCROLL_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [request]);
+  }, [request, isFocused]);
 
   return {
     highlightedBlockId: request?.blockId,

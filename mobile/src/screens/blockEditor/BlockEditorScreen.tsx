@@ -12,6 +12,13 @@ import { TextEditor } from './TextEditor';
 import { TimeEditor } from './TimeEditor';
 
 export function BlockEditorScreen({ route: { params } }: ScreenProps<'BlockEditor'>) {
+  // Quick taps on two blocks change the params of one route, and each block needs its own form.
+  return (
+    <BlockEditor key={params.mode === 'edit' ? params.block.id : params.mode} params={params} />
+  );
+}
+
+function BlockEditor({ params }: { params: BlockEditorParams }) {
   const { kind, payload } = useMemo(() => getInitialContent(params), [params]);
 
   switch (kind) {

@@ -69,7 +69,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'space-between',
     paddingHorizontal: 20,
   },
-  kinds: { flexGrow: 1, justifyContent: 'space-evenly', paddingHorizontal: spacing.xs },
-  kind: { alignItems: 'center', gap: 2, minWidth: MIN_TOUCH_SIZE },
+  kinds: { flexGrow: 1, justifyContent: 'space-evenly' },
+  kind: { alignItems: 'center', gap: 2, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 2 },
   kindLabel: { fontFamily: fonts.medium, fontSize: 11, letterSpacing: -0.2 },
 }));

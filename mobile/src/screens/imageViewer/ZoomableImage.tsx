@@ -26,7 +26,8 @@ export function ZoomableImage({ uri, image, onSwipeDown }: ZoomableImageProps) {
     <ResumableZoom extendGestures maxScale={MAX_SCALE} onSwipe={handleSwipe}>
       <Image
         source={{ uri }}
-        alt={image.caption ?? 'Full-screen photo'}
+        accessible
+        accessibilityLabel={image.caption ?? 'Full-screen photo'}
         cachePolicy="none"
         allowDownscaling={false}
         style={size}
