@@ -13,7 +13,7 @@ export async function renderFirstDay(options: TestRuntimeOptions) {
   const runtime = await renderApp(options);
   const { tripStore } = runtime;
   await pressButton(/Lisbon/);
-  await pressButton(/^Day 1 ·/);
+  await pressButton(/^Day 1 · .* blocks?$/);
   await screen.findByRole('button', { name: 'Day options' });
 
   return {
