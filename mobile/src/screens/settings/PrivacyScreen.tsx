@@ -28,7 +28,7 @@ const TOPICS = [
   {
     icon: Users,
     title: 'What a shared trip sends',
-    body: "Signing in sends your email address and name to Daystack's server. A trip that you share is stored there for its members: its days, blocks and images, who edited them and when, and a random ID of the editing device. Deleting your account erases it and the trips that you own.",
+    body: "Signing in sends your email address and name to Daystack's server. A trip that you share is stored there for its members: its days, blocks and images, who edited them and when, and a random ID of the editing device. Deleting your account erases your details and the shared trips that you own.",
   },
   {
     icon: MapIcon,

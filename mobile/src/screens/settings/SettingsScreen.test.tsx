@@ -1,16 +1,18 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { buildDocument, CREATED_AT } from '../../../test/builders';
-import { loadTestRuntime } from '../../../test/loadTestRuntime';
+import { buildDocument, CREATED_AT, TRIP_ID } from '../../../test/builders';
+import { loadTestRuntime, type TestRuntimeOptions } from '../../../test/loadTestRuntime';
 import { pressButton, renderApp } from '../../../test/render';
+import { shareWithMember } from '../../../test/sharedTrips';
+import { setTripDeleted } from '../../domain/edits/tripEdits';
 
 const deletedTrip = buildDocument({
   trip: { deletedAt: CREATED_AT },
   sync: { deletionSeenAt: CREATED_AT },
 });
 
-async function openSettings() {
-  const runtime = await renderApp({ documents: [deletedTrip] });
+async function openSettings(options: TestRuntimeOptions = { documents: [deletedTrip] }) {
+  const runtime = await renderApp(options);
   await fireEventAsync.press(screen.getByRole('tab', { name: 'Settings' }));
   return runtime;
 }
@@ -55,6 +57,20 @@ describe('Recently deleted', () => {
     await pressButton('Delete for good');
 
     expect(tripStore.listDocuments()).toEqual([]);
+  });
+
+  it('keeps a shared trip and says why when the server is unreachable', async () => {
+    const { owner } = await shareWithMember(buildDocument());
+    owner.tripStore.editTrip(TRIP_ID, setTripDeleted(true));
+    owner.services.network.setConnected(false);
+    await openSettings({ services: owner.services });
+    await pressButton(/Recently deleted/);
+    await pressButton('Delete now: Lisbon');
+
+    await pressButton('Delete for good');
+
+    expect(await screen.findByText(/connection/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Restore Lisbon' })).toBeVisible();
   });
 
   it('keeps a trip when the purge is cancelled', async () => {

@@ -27,7 +27,7 @@ export function WriteFailureBanner({ children }: { children: ReactNode }) {
         <View style={[styles.banner, { paddingTop: insets.top }]}>
           <Notice
             icon={SaveOff}
-            message="Your latest changes aren't saved yet. Keep Daystack open and free up some storage."
+            message="Your latest changes aren't saved yet. Free up storage before you quit."
             actions={[{ label: 'Retry', onPress: retryWrites }]}
           />
         </View>

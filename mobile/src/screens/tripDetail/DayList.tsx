@@ -67,7 +67,7 @@ export const DayList = memo(function DayList({ tripId, days }: DayListProps) {
       />
       <FlatList
         data={numberedDays}
-        initialNumToRender={7}
+        initialNumToRender={8}
         windowSize={3}
         renderItem={({ item: day }) => (
           <DayRow

@@ -2,7 +2,8 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildBlock, NOW } from '../../../test/builders';
 import { buildDatedTrip } from '../../../test/datedTrips';
-import { pressButton, typeText } from '../../../test/render';
+import { pressButton, renderApp, typeText } from '../../../test/render';
+import { shareWithMember } from '../../../test/sharedTrips';
 import {
   createServicesAt,
   listDayRows,
@@ -12,6 +13,31 @@ import {
 import { addBlock } from '../../domain/edits/blockEdits';
 
 const FULL_YEAR = { startDate: '2028-01-01', endDate: '2028-12-31' };
+
+describe('Trip Info', () => {
+  const lisbon = buildDatedTrip({
+    tripInfoBlocks: [buildBlock('text', { payload: { body: 'Own note' } })],
+    blocks: {
+      '2027-06-04': [
+        buildBlock('text', { payload: { body: 'Day note' } }),
+        buildBlock('text', { pinned: true, payload: { body: 'Pinned note' } }),
+      ],
+    },
+  });
+
+  it('lists its own blocks and then the pinned ones', async () => {
+    await openTrip(lisbon);
+
+    const notes = screen.getAllByText(/ note$/).map(note => note.props.children);
+    expect(notes).toEqual(['Own note', 'Pinned note']);
+  });
+
+  it('labels a pinned block with its source day', async () => {
+    await openTrip(lisbon);
+
+    expect(screen.getByRole('button', { name: 'Pinned from Day 2 · Fri 4 Jun' })).toBeVisible();
+  });
+});
 
 describe('the day list', () => {
   it('marks today', async () => {
@@ -92,6 +118,40 @@ describe('the trip menu', () => {
     await pressButton('Undo');
 
     expect(screen.getByText('Lisbon')).toBeVisible();
+  });
+});
+
+describe("a shared trip's menu", () => {
+  async function openTripAs(role: 'owner' | 'member') {
+    const devices = await shareWithMember(buildDatedTrip());
+    await renderApp({ services: devices[role].services });
+    await pressButton(/Lisbon/);
+  }
+
+  it('warns the owner that a deletion affects every member', async () => {
+    await openTripAs('owner');
+
+    await selectTripAction('Delete trip');
+
+    expect(screen.getByText(/^Every member will lose this trip/)).toBeOnTheScreen();
+  });
+
+  it('offers a collaborator Leave trip in place of Delete trip', async () => {
+    await openTripAs('member');
+
+    await pressButton('Trip options');
+
+    expect(await screen.findByRole('button', { name: 'Leave trip' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Delete trip' })).toBeNull();
+  });
+
+  it('returns a collaborator who leaves to the list', async () => {
+    await openTripAs('member');
+    await selectTripAction('Leave trip');
+
+    await pressButton('Leave trip');
+
+    expect(await screen.findByText('No trips yet')).toBeVisible();
   });
 });
 

@@ -59,7 +59,7 @@ export function EditDatesScreen({ route }: ScreenProps<'EditDates'>) {
         hint={
           field.value
             ? `The trip lasts ${formatCount(countDaysInRange(field.value), 'day')}.`
-            : 'Days keep their order without dates.'
+            : 'Choose dates to get a day for each one.'
         }
         error={fieldState.error?.message}
         onChange={field.onChange}
