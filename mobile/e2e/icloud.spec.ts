@@ -1,0 +1,46 @@
+import sharp from 'sharp';
+
+import { buildDocument } from '../test/builders';
+import { launchApp } from './support/app';
+import { addImageBlock, addTextBlock, getBlockCards, openFirstDay } from './support/blocks';
+import { expect, test } from './support/fixtures';
+import { createTrip, openDay } from './support/trips';
+
+test('a private trip with an image reaches a second device, and an edit comes back', async ({
+  page,
+  context,
+}) => {
+  const photo = sharp({ create: { width: 600, height: 400, channels: 3, background: 'teal' } });
+  await launchApp(page);
+  await createTrip(page, 'Lisbon', '2027-06-03', '2027-06-05');
+  await openDay(page, 'Day 1');
+  await addImageBlock(page, await photo.jpeg().toBuffer(), 'Tram 28');
+
+  const secondDevice = await context.newPage();
+  await secondDevice.goto('/?device=2');
+  await openFirstDay(secondDevice);
+
+  await expect(getBlockCards(secondDevice)).toContainText('Tram 28');
+  await expect(getBlockCards(secondDevice).locator('img')).toHaveJSProperty('naturalWidth', 600);
+
+  await addTextBlock(secondDevice, 'Sit on the left');
+
+  await expect(page.getByText('Sit on the left')).toBeVisible();
+});
+
+test('a second device that is signed out of iCloud does not get the trip', async ({
+  page,
+  context,
+}) => {
+  await launchApp(page, [buildDocument()]);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByText('Up to date')).toBeVisible();
+
+  const secondDevice = await context.newPage();
+  await secondDevice.goto('/?device=2&icloud=signedOut');
+  await secondDevice.getByRole('tab', { name: 'Settings' }).click();
+  await expect(secondDevice.getByText('Your trips stay on this device')).toBeVisible();
+  await secondDevice.getByRole('tab', { name: 'Trips' }).click();
+
+  await expect(secondDevice.getByRole('heading', { name: 'No trips yet' })).toBeVisible();
+});
