@@ -95,17 +95,31 @@ describe('lost access', () => {
 
     expect(listTexts(member)).toEqual(['Synced', 'Unsent']);
   });
+});
 
-  it('ends when the owner restores a deleted trip', async () => {
+describe('a trip that its owner deletes and restores', () => {
+  async function deleteAndRestoreTrip() {
     owner.tripStore.editTrip(TRIP_ID, setTripDeleted(true));
     await syncDevices(owner, member);
     expect(getDocument(member)).toBeUndefined();
-
     owner.tripStore.editTrip(TRIP_ID, setTripDeleted(false));
     await syncDevices(owner);
     await member.serverSync.syncAllTrips();
+  }
+
+  it('returns to a member, and its message is withdrawn', async () => {
+    await deleteAndRestoreTrip();
 
     expect(listTexts(member)).toEqual(['Synced']);
+    expect(listLostTrips(member)).toEqual([]);
+  });
+
+  it("still offers the member's unsent blocks", async () => {
+    addText(member, 'Unsent');
+
+    await deleteAndRestoreTrip();
+
+    expect(listLostTrips(member)).toMatchObject([{ offer: 'unsentBlocks' }]);
   });
 });
 

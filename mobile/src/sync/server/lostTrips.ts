@@ -104,6 +104,13 @@ export class LostTrips {
     return this.services.storage.removeItem(getStorageKey(lostTrip));
   }
 
+  /** Withdraws the message about a trip that has returned, unless it offers something. */
+  async dismissEmptyOffers(tripId: string): Promise<void> {
+    const { trips } = this.state.getState();
+    const emptyOffers = trips.filter(trip => trip.tripId === tripId && trip.offer === 'nothing');
+    await Promise.all(emptyOffers.map(lostTrip => this.dismissOffer(lostTrip)));
+  }
+
   private hideOffer(lostTrip: LostTrip): void {
     this.setTrips(this.state.getState().trips.filter(other => other !== lostTrip));
   }

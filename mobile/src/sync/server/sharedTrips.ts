@@ -3,7 +3,7 @@ import { copyTrip } from '../../domain/edits/tripCreation';
 import { enqueueRecords, updateSyncData } from '../../domain/syncState';
 import { listRecordIds, type TripDocument } from '../../domain/tripDocument';
 
-export interface UploadProgress {
+interface UploadProgress {
   uploadedCount: number;
   totalCount: number;
 }

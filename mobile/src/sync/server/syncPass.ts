@@ -24,7 +24,7 @@ export async function runSyncPass(context: SyncContext, tripId: string): Promise
 
 /** Adds a shared trip to this device, unless a readable or unreadable value has its ID. */
 export async function downloadTrip(
-  { tripStore, session }: SyncContext,
+  { tripStore, session, lostTrips }: SyncContext,
   tripId: string,
 ): Promise<void> {
   const isStored = (): boolean =>
@@ -37,6 +37,7 @@ export async function downloadTrip(
   if (changes.trip && !isStored() && session.getAccountId() === accountId) {
     const emptyDocument = updateSyncData(createTripDocument(changes.trip), { accountId });
     tripStore.saveDocument(applyPulledChanges(emptyDocument, changes, tripStore));
+    await lostTrips.dismissEmptyOffers(tripId);
   }
 }
 
