@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { formatCount } from '../../domain/formatting';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useTripDocument } from '../../hooks/useTripDocument';
 import type { LostTrip } from '../../sync/server/lostTrips';
 import { spacing } from '../../theme';
 import { useConfirm } from '../Dialog';
@@ -28,6 +29,7 @@ export function LostTripNotices({ style }: { style?: StyleProp<ViewStyle> }) {
 function LostTripNotice({ lostTrip }: { lostTrip: LostTrip }) {
   const { lostTrips } = useRuntime();
   const confirm = useConfirm();
+  const hasReturned = useTripDocument(lostTrip.tripId) !== undefined;
   const { title } = lostTrip.copy.trip;
 
   async function keepCopy(): Promise<void> {
@@ -53,10 +55,15 @@ function LostTripNotice({ lostTrip }: { lostTrip: LostTrip }) {
           { label: 'Keep as a private trip', onPress: keepCopy },
           { label: 'Discard', onPress: discardCopy },
         ];
-  return <Notice icon={UserX} message={describeLostTrip(lostTrip)} actions={actions} />;
+  return (
+    <Notice icon={UserX} message={describeLostTrip(lostTrip, hasReturned)} actions={actions} />
+  );
 }
 
-function describeLostTrip({ offer, copy }: LostTrip): string {
+function describeLostTrip({ offer, copy }: LostTrip, hasReturned: boolean): string {
+  if (hasReturned && offer !== 'nothing') {
+    return `“${copy.trip.title}” is back, without the changes that hadn't synced. You can keep them.`;
+  }
   const lostAccess = `“${copy.trip.title}” was deleted, or is no longer shared with you.`;
   switch (offer) {
     case 'nothing':

@@ -9,7 +9,6 @@ import { Icon } from '../../components/Icon';
 import { showRequestError } from '../../components/RequestErrorNotice';
 import { Row } from '../../components/Row';
 import { showToast } from '../../components/Toast';
-import { formatCount } from '../../domain/formatting';
 import { useRequireSignIn } from '../../hooks/useAccount';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { AppRuntime } from '../../runtime/appRuntime';
@@ -67,24 +66,25 @@ export function DeleteAccountRow() {
 function buildConfirmation(runtime: AppRuntime): DialogOptions<'keepCopies' | 'discard'> {
   const ownedTrips = listOwnedTrips(runtime);
   const hasOwnedTrips = ownedTrips.length > 0;
+  const ownedTitles = ownedTrips.map(({ trip }) => `“${trip.title}”`);
   const hasUnsentChanges = listAccountTrips(runtime).some(
     document => !ownedTrips.includes(document) && countUnsentChanges(document) > 0,
   );
   const sentences = [
     `This erases the account ${runtime.session.state.getState().user?.email} and can't be undone.`,
     hasOwnedTrips &&
-      `Every member loses the ${formatCount(ownedTrips.length, 'shared trip')} that you own.`,
+      `The trips that you own are deleted for every member: ${ownedTitles.join(', ')}. You can keep private copies.`,
     hasUnsentChanges
       ? "You leave the trips that you joined, and lose the changes that haven't synced."
       : 'You leave the trips that you joined.',
-    'Private trips stay.',
+    'Your private trips stay.',
   ];
   return {
     title: 'Delete your account?',
     message: sentences.filter(Boolean).join(' '),
     choices: hasOwnedTrips
       ? [
-          { label: 'Delete, keep private copies', value: 'keepCopies', tone: 'danger' },
+          { label: 'Keep copies and delete', value: 'keepCopies', tone: 'danger' },
           { label: 'Delete without copies', value: 'discard', tone: 'danger' },
         ]
       : [{ label: 'Delete account', value: 'discard', tone: 'danger' }],

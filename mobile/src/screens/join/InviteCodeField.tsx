@@ -1,30 +1,33 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Field } from '../../components/Field';
 import { FieldError } from '../../components/FieldError';
 import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { TextBox } from '../../components/TextBox';
 import { TextButton } from '../../components/TextButton';
 import { showToast } from '../../components/Toast';
 import { INVITE_CODE_LENGTH, normalizeInviteCode, parseInviteCode } from '../../domain/inviteCodes';
 import { useServices } from '../../hooks/useRuntime';
-import { fonts } from '../../theme';
+import { fonts, spacing } from '../../theme';
 
 interface InviteCodeFieldProps {
   text: string;
+  /** Whether the server has found the invite. */
+  isConfirmed: boolean;
   onChange: (text: string) => void;
 }
 
-export function InviteCodeField({ text, onChange }: InviteCodeFieldProps) {
+export function InviteCodeField({ text, isConfirmed, onChange }: InviteCodeFieldProps) {
   const { clipboard } = useServices();
   const [submittedText, setSubmittedText] = useState<string | null>(null);
   const isFinished =
     text === submittedText || normalizeInviteCode(text).length >= INVITE_CODE_LENGTH;
-  const isValid = parseInviteCode(text) !== null;
-  const error = isFinished && !isValid ? describeInvalidText(text) : null;
+  const error = isFinished && !parseInviteCode(text) ? describeInvalidText(text) : null;
 
   async function pasteText(): Promise<void> {
     const content = await clipboard.readContent();
@@ -33,6 +36,24 @@ export function InviteCodeField({ text, onChange }: InviteCodeFieldProps) {
     } else {
       showToast('Copy an invite code or link first');
     }
+  }
+
+  function renderAccessory(): ReactNode {
+    if (text === '') {
+      return <TextButton label="Paste" icon={ClipboardPaste} onPress={pasteText} />;
+    }
+    if (isConfirmed) {
+      return <Icon icon={CircleCheck} color="accent" />;
+    }
+    return (
+      <IconButton
+        icon={CircleX}
+        label="Clear code"
+        tone="plain"
+        onPress={() => onChange('')}
+        style={styles.clearButton}
+      />
+    );
   }
 
   return (
@@ -47,13 +68,7 @@ export function InviteCodeField({ text, onChange }: InviteCodeFieldProps) {
         placeholder="XXXX XXXX"
         value={text}
         hasError={error !== null}
-        trailing={
-          text === '' ? (
-            <TextButton label="Paste" icon={ClipboardPaste} onPress={pasteText} />
-          ) : (
-            isValid && <Icon icon={CircleCheck} color="accent" />
-          )
-        }
+        trailing={renderAccessory()}
         onChangeText={onChange}
         onSubmitEditing={() => setSubmittedText(text)}
         style={styles.input}
@@ -70,5 +85,6 @@ function describeInvalidText(text: string): string {
 }
 
 const styles = StyleSheet.create({
+  clearButton: { marginRight: -spacing.md },
   input: { paddingVertical: 12, fontFamily: fonts.monoMedium, fontSize: 20, letterSpacing: 2 },
 });

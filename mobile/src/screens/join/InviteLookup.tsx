@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -7,12 +7,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 
 import { describeError, hasErrorCode } from '../../api/apiError';
-import { previewInvite } from '../../api/invites';
+import type { InvitePreview } from '../../api/invites';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { MAX_MEMBER_COUNT } from '../../domain/limits';
-import { useAccountId } from '../../hooks/useAccount';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
 import { joinTrip } from '../../sync/server/tripActions';
@@ -48,15 +47,15 @@ function findRefusal(error: unknown): InviteMessage | undefined {
   return REFUSALS.find(({ code }) => hasErrorCode(error, code));
 }
 
+interface InviteLookupProps {
+  code: string;
+  lookup: UseQueryResult<InvitePreview>;
+}
+
 /** The trip that `code` invites to, with the Join button, or the reason why there is none. */
-export function InviteLookup({ code }: { code: string }) {
+export function InviteLookup({ code, lookup }: InviteLookupProps) {
   const navigation = useAppNavigation();
   const runtime = useRuntime();
-  const accountId = useAccountId();
-  const lookup = useQuery({
-    queryKey: [accountId, 'invitePreview', code],
-    queryFn: () => previewInvite(runtime.session.getClient(), code),
-  });
   const join = useMutation({ mutationFn: () => joinTrip(runtime, code) });
 
   function joinAndOpenTrip(): void {

@@ -13,6 +13,7 @@ import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { InviteMessageCard } from './InviteCards';
 import { InviteCodeField } from './InviteCodeField';
 import { InviteLookup } from './InviteLookup';
+import { useInvitePreview } from './useInvitePreview';
 
 export function JoinScreen({ route }: ScreenProps<'Join'>) {
   const navigation = useAppNavigation();
@@ -33,6 +34,7 @@ function JoinForm({ initialText }: { initialText: string }) {
   const requireSignIn = useRequireSignIn();
   const [text, setText] = useState(initialText);
   const code = parseInviteCode(text);
+  const lookup = useInvitePreview(isSignedIn ? code : null);
 
   function changeText(enteredText: string): void {
     const enteredCode = parseInviteCode(enteredText);
@@ -44,7 +46,7 @@ function JoinForm({ initialText }: { initialText: string }) {
 
   return (
     <>
-      <InviteCodeField text={text} onChange={changeText} />
+      <InviteCodeField text={text} isConfirmed={lookup.isSuccess} onChange={changeText} />
       {!code && (
         <InviteMessageCard
           icon={Ticket}
@@ -66,7 +68,7 @@ function JoinForm({ initialText }: { initialText: string }) {
           />
         </>
       )}
-      {code && isSignedIn && <InviteLookup key={code} code={code} />}
+      {code && isSignedIn && <InviteLookup key={code} code={code} lookup={lookup} />}
     </>
   );
 }

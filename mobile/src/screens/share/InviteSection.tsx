@@ -35,7 +35,7 @@ export function InviteSection({ document }: { document: TripDocument }) {
           <EmptyState
             icon={UserPlus}
             title="Who's coming?"
-            message="Send them a link or a code. It works for 7 days, or until you revoke it."
+            message="Create a link and send it to them. It works for 7 days, or until you revoke it."
           />
         </Card>
       )}

@@ -93,7 +93,7 @@ function MemberMenuButton({ member, subtitle }: { member: Member; subtitle: stri
   return (
     <IconButton
       icon={Ellipsis}
-      label={`Actions for ${member.displayName}`}
+      label={`Options for ${member.displayName}`}
       tone="plain"
       onPress={openMenu}
       style={styles.menuButton}

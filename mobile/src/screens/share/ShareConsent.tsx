@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
@@ -37,6 +38,7 @@ const TERMS = [
 
 /** Explains what sharing does to a private `trip`. Nothing is uploaded before the user agrees. */
 export function ShareConsent({ trip }: { trip: Trip }) {
+  const insets = useSafeAreaInsets();
   const runtime = useRuntime();
   const requireSignIn = useRequireSignIn();
   const share = useMutation({ mutationFn: () => shareTrip(runtime, trip.id) });
@@ -49,21 +51,23 @@ export function ShareConsent({ trip }: { trip: Trip }) {
 
   return (
     <>
-      <ShareHero trip={trip} />
-      <RowGroup>
-        {TERMS.map(({ icon, title, message }) => (
-          <View key={title} style={styles.term}>
-            <IconTile icon={icon} />
-            <View style={styles.termText}>
-              <Text variant="bodyStrong">{title}</Text>
-              <Text variant="secondary" color="textSecondary">
-                {message}
-              </Text>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ShareHero trip={trip} title="Plan it together" />
+        <RowGroup>
+          {TERMS.map(({ icon, title, message }) => (
+            <View key={title} style={styles.term}>
+              <IconTile icon={icon} />
+              <View style={styles.termText}>
+                <Text variant="bodyStrong">{title}</Text>
+                <Text variant="secondary" color="textSecondary">
+                  {message}
+                </Text>
+              </View>
             </View>
-          </View>
-        ))}
-      </RowGroup>
-      <View style={styles.footer}>
+          ))}
+        </RowGroup>
+      </ScrollView>
+      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
         <RequestErrorNotice error={share.error} />
         <Text variant="secondary" color="textSecondary" align="center">
           Nothing is uploaded until you share.
@@ -80,6 +84,12 @@ export function ShareConsent({ trip }: { trip: Trip }) {
 }
 
 const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
   term: {
     flexDirection: 'row',
     gap: spacing.md,
@@ -87,5 +97,5 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
   },
   termText: { flex: 1, gap: 2 },
-  footer: { gap: spacing.md, marginTop: 'auto' },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

@@ -8,7 +8,7 @@ import { CoverEmoji } from '../../components/TripCover';
 import type { Trip } from '../../domain/records';
 import { getCoverColorName, radii, spacing, useTheme } from '../../theme';
 
-export function ShareHero({ trip }: { trip: Trip }) {
+export function ShareHero({ trip, title }: { trip: Trip; title: string }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.hero, { backgroundColor: colors[getCoverColorName(trip.id)] }]}>
@@ -21,7 +21,7 @@ export function ShareHero({ trip }: { trip: Trip }) {
           <IconTile icon={UserRoundPlus} tone="primary" size={48} />
         </View>
       </View>
-      <Title>Plan it together</Title>
+      <Title>{title}</Title>
     </View>
   );
 }

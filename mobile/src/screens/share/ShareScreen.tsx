@@ -18,28 +18,25 @@ import { InviteSection } from './InviteSection';
 import { LeaveTripButton } from './LeaveTripButton';
 import { MemberList } from './MemberList';
 import { ShareConsent } from './ShareConsent';
+import { ShareHero } from './ShareHero';
 import { UploadProgress } from './UploadProgress';
 
 export function ShareScreen({ route }: ScreenProps<'Share'>) {
   const { tripId } = route.params;
-  const insets = useSafeAreaInsets();
   const document = useTripDocument(tripId);
   useLiveSync(tripId);
 
   if (!document || document.trip.deletedAt) {
     return <MissingTrip />;
   }
-  const paddingBottom = Math.max(insets.bottom, spacing.lg);
   return (
     <Screen>
       <ScreenHeader title="Share" subtitle={document.trip.title} />
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
-        {document.trip.isShared ? (
-          <SharedTripContent document={document} />
-        ) : (
-          <ShareConsent trip={document.trip} />
-        )}
-      </ScrollView>
+      {document.trip.isShared ? (
+        <SharedTripContent document={document} />
+      ) : (
+        <ShareConsent trip={document.trip} />
+      )}
     </Screen>
   );
 }
@@ -48,11 +45,17 @@ function SharedTripContent({ document }: { document: TripDocument }) {
   const tripId = document.trip.id;
   const isOwner = useIsTripOwner(tripId);
   const canSync = !needsSignIn(document, useAccountId());
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
-    <>
+    <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
       <SyncNotices tripId={tripId} />
-      {canSync && <UploadProgress document={document} />}
-      {canSync && isOwner && <InviteSection document={document} />}
+      {canSync && isOwner && (
+        <>
+          <UploadProgress document={document} />
+          <InviteSection document={document} />
+        </>
+      )}
+      {!isOwner && <ShareHero trip={document.trip} title="You're in" />}
       <MemberList document={document} canRemoveMembers={canSync && isOwner} />
       {canSync && !isOwner && (
         <>
@@ -62,11 +65,11 @@ function SharedTripContent({ document }: { document: TripDocument }) {
           <LeaveTripButton tripId={tripId} />
         </>
       )}
-    </>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   hint: { paddingHorizontal: spacing.xs, marginBottom: spacing.md },
 });
