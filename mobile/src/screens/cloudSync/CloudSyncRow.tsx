@@ -1,29 +1,30 @@
 import Cloud from 'lucide-react-native/icons/cloud';
+import { useWindowDimensions } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
+import { joinMetadata } from '../../domain/formatting';
 import { useAppNavigation } from '../../navigation/routes';
 import { STATUS_DESCRIPTIONS } from './statusDescriptions';
 import { useCloudState } from './useCloudState';
 
+/** Larger text needs the row's full width, so the badge's label moves into the subtitle. */
+const MAX_BADGE_FONT_SCALE = 1.3;
+
 export function CloudSyncRow() {
   const navigation = useAppNavigation();
+  const hasBadge = useWindowDimensions().fontScale <= MAX_BADGE_FONT_SCALE;
   const { status, skippedDocuments, lastSyncText } = useCloudState();
   const { badge, tone, summary = lastSyncText } = STATUS_DESCRIPTIONS[status];
-  const skippedCount = skippedDocuments.length;
+  const isIncomplete = status === 'upToDate' && skippedDocuments.length > 0;
+  const label = isIncomplete ? `${skippedDocuments.length} skipped` : badge;
   return (
     <Row
       title="iCloud sync"
-      subtitle={summary}
+      subtitle={hasBadge ? summary : joinMetadata(label, summary)}
       leading={<IconTile icon={Cloud} />}
-      trailing={
-        status === 'upToDate' && skippedCount > 0 ? (
-          <Badge label={`${skippedCount} skipped`} tone="warning" />
-        ) : (
-          <Badge label={badge} tone={tone} />
-        )
-      }
+      trailing={hasBadge && <Badge label={label} tone={isIncomplete ? 'warning' : tone} />}
       onPress={() => navigation.navigate('CloudSync')}
     />
   );

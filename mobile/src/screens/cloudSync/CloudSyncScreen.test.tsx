@@ -56,8 +56,9 @@ it.each([
 
   await openSettings(phone);
 
-  expect(screen.getByText(badge)).toBeOnTheScreen();
-  expect(screen.getByText(summary)).toBeOnTheScreen();
+  const row = screen.getByRole('button', { name: /^iCloud sync/ });
+  expect(row).toHaveTextContent(badge, { exact: false });
+  expect(row).toHaveTextContent(summary, { exact: false });
 });
 
 it('says that it waits for a network', async () => {
@@ -66,7 +67,7 @@ it('says that it waits for a network', async () => {
 
   await openSettings(phone);
 
-  expect(screen.getByText('Waiting for a network')).toBeOnTheScreen();
+  expect(screen.getByText(/Waiting for a network/)).toBeOnTheScreen();
 });
 
 it('opens the system settings when the storage is full', async () => {
