@@ -1,3 +1,4 @@
+import { DEFAULT_ACCOUNT } from '../../../dev/cloud/memoryCloudStore';
 import { buildDocument, TRIP_ID } from '../../../test/builders';
 import {
   addImage,
@@ -10,7 +11,9 @@ import {
   syncDevices,
 } from '../../../test/cloudDevices';
 import { shareWithMember, signIn, type TestRuntime } from '../../../test/sharedTrips';
+import { setTripDeleted } from '../../domain/edits/tripEdits';
 import { listRecordIds } from '../../domain/tripDocument';
+import { purgeTrip } from '../../runtime/cleanup';
 import { shareTrip } from '../server/tripActions';
 
 const OWNER_EMAIL = 'owner@example.com';
@@ -48,6 +51,20 @@ describe('on the device that shares', () => {
 
     const marker = JSON.parse((await phone.services.cloudStore.listValues())[TRIP_ID]);
     expect(marker).toMatchObject({ state: 'shared', ownerId: phone.session.getAccountId() });
+    expect(fixture.listFileNames()).toEqual([]);
+  });
+
+  it('does not bring back a trip that was shared and purged while iCloud was off', async () => {
+    const { fixture, phone } = await createSyncedDevices();
+    setCloudConditions(phone, { account: null });
+    await startSharing(phone);
+    phone.tripStore.editTrip(TRIP_ID, setTripDeleted(true));
+    await purgeTrip(phone, TRIP_ID);
+
+    setCloudConditions(phone, { account: DEFAULT_ACCOUNT });
+    await syncDevices(phone);
+
+    expect(getDocument(phone)).toBeUndefined();
     expect(fixture.listFileNames()).toEqual([]);
   });
 
