@@ -9,9 +9,11 @@ export async function purgeTrip(runtime: AppRuntime, tripId: string): Promise<vo
   const { tripStore, cloudSync } = runtime;
   const trip = tripStore.getDocument(tripId)?.trip;
   if (trip?.isShared) {
-    return eraseSharedTrip(runtime, tripId);
+    await eraseSharedTrip(runtime, tripId);
+  } else {
+    tripStore.removeTrip(tripId);
   }
-  tripStore.removeTrip(tripId);
+  // iCloud can also hold a shared trip, from before it was shared.
   if (trip) {
     await cloudSync.recordPurge(trip);
   }
