@@ -12,12 +12,11 @@ export function PreviewMapView(props: MapViewProps) {
   const [LoadedView, setLoadedView] = useState<ComponentType<MapViewProps> | null>(null);
 
   useEffect(() => {
-    if (navigator.onLine) {
-      import('./BasemapView').then(
-        ({ BasemapView }) => setLoadedView(() => BasemapView),
-        onLoadError,
-      );
-    } else {
+    import('./BasemapView').then(
+      ({ BasemapView }) => setLoadedView(() => BasemapView),
+      onLoadError,
+    );
+    if (!navigator.onLine) {
       onLoadError();
     }
   }, [onLoadError]);

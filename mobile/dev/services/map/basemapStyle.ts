@@ -5,8 +5,8 @@ import { type ColorScheme, fonts, palettes } from '../../../src/theme';
 import { STREET_SOURCE } from './streetTiles';
 
 export const MAP_COLORS = {
-  light: { land: '#e8efe9', town: '#dfe7e0', road: '#ffffff', water: '#c6dce6', park: '#cfe6d2' },
-  dark: { land: '#1f2a25', town: '#25312b', road: '#36443d', water: '#132b36', park: '#1d3a2b' },
+  light: { land: '#e8efe9', road: '#ffffff', water: '#c6dce6', park: '#cfe6d2' },
+  dark: { land: '#1f2a25', road: '#36443d', water: '#132b36', park: '#1d3a2b' },
 };
 
 const EMPTY_SOURCE = {
@@ -23,7 +23,7 @@ function scaleWithZoom(widthAtZoom12: number): ExpressionSpecification {
 }
 
 function buildWorldLayers(scheme: ColorScheme): LayerSpecification[] {
-  const { land, town, road, water } = MAP_COLORS[scheme];
+  const { land, road, water } = MAP_COLORS[scheme];
   const selectClass = (className: string) => ({ source: 'world', filter: matchClass(className) });
   return [
     { id: 'land', type: 'fill', ...selectClass('country'), paint: { 'fill-color': land } },
@@ -34,8 +34,10 @@ function buildWorldLayers(scheme: ColorScheme): LayerSpecification[] {
       filter: matchClass('city', 'neighborhood'),
       maxzoom: 12,
       paint: {
-        'circle-color': town,
-        'circle-radius': ['interpolate', ['exponential', 1.7], ['zoom'], 4, 3, 12, 90],
+        'circle-color': palettes[scheme].accent,
+        'circle-opacity': 0.05,
+        'circle-blur': 1,
+        'circle-radius': ['interpolate', ['exponential', 1.7], ['zoom'], 4, 3, 12, 120],
       },
     },
     { id: 'borders', type: 'line', ...selectClass('country'), paint: { 'line-color': road } },

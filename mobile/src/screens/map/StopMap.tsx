@@ -78,7 +78,7 @@ export function StopMap({ title, stops }: StopMapProps) {
             label="Open in maps app"
             icon={Navigation}
             tone="accent"
-            size="large"
+            size={hasSeveralStops ? 'medium' : 'large'}
             onPress={() => void openInMapsApp(location)}
             style={styles.openButton}
           />
@@ -120,6 +120,6 @@ function fitStops(stops: [Stop, ...Stop[]], insets: EdgeInsets): MapCamera {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  openButton: { flex: 1, paddingHorizontal: spacing.md },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  openButton: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
 });
