@@ -5,14 +5,13 @@ import type { PDFPageProxy } from 'unpdf/pdfjs';
 import type { PdfViewProps } from '../../src/services/pdfView';
 import { shadows, spacing } from '../../src/theme';
 
-/** About twice the displayed resolution. A browser downscales a larger canvas with aliasing. */
-const PIXELS_PER_POINT = 1.2 * devicePixelRatio;
+/** A canvas of more than twice the displayed resolution is downscaled with aliasing. */
+const PIXELS_PER_POINT = devicePixelRatio;
 
+/** Loads PDF.js on first use. Metro serves a dynamic import only if its target is inside dev/. */
 async function loadPages(uri: string): Promise<PDFPageProxy[]> {
-  const { getDocument } = await import('unpdf/pdfjs');
-  const response = await fetch(uri);
-  const pdf = await getDocument({ data: await response.arrayBuffer() }).promise;
-  return Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)));
+  const { loadPdfPages } = await import('./pdfPages');
+  return loadPdfPages(uri);
 }
 
 /** Draws the pages with PDF.js, since headless Chromium has no PDF viewer. */
