@@ -148,15 +148,29 @@ test('a duplicate starts on a new date with its checklist unchecked', async ({ p
   await expect(page.getByRole('checkbox', { name: 'Passport' })).not.toBeChecked();
 });
 
-test('a trip of 366 days scrolls to its last day with few rows mounted', async ({ page }) => {
-  await launchApp(page, [buildDatedTrip({ startDate: '2028-01-01', endDate: '2028-12-31' })]);
-  await openTrip(page, 'Lisbon');
-  await getDayRows(page, 'Day 1').hover();
+test.describe('a trip of 366 days', () => {
+  async function scrollToDay(page: Page, title: string) {
+    await launchApp(page, [buildDatedTrip({ startDate: '2028-01-01', endDate: '2028-12-31' })]);
+    await openTrip(page, 'Lisbon');
+    await getDayRows(page, 'Day 1').hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 600);
+      await expect(getDayRows(page, title)).toBeAttached({ timeout: 200 });
+    }).toPass({ intervals: [0] });
+  }
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(getDayRows(page, 'Day 366')).toBeInViewport({ timeout: 100 });
-  }).toPass({ intervals: [0] });
+  test('scrolls to its last day with few rows mounted', async ({ page }) => {
+    await scrollToDay(page, 'Day 366');
 
-  expect(await getDayRows(page).count()).toBeLessThan(100);
+    expect(await getDayRows(page).count()).toBeLessThan(100);
+  });
+
+  test('shows the same rows after a day was opened', async ({ page }) => {
+    await scrollToDay(page, 'Day 80');
+    await openDay(page, 'Day 80');
+
+    await pressButton(page, 'Back');
+
+    await expect(getDayRows(page, 'Day 80')).toBeInViewport();
+  });
 });

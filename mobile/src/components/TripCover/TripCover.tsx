@@ -4,7 +4,7 @@ import { DEFAULT_COVER_EMOJI } from '../../domain/coverEmoji';
 import type { Trip } from '../../domain/records';
 import { getCoverColorName, type TextVariant, useTheme } from '../../theme';
 
-const MAX_LARGE_TITLE_LENGTH = 24;
+const MAX_LARGE_TITLE_LENGTH = 18;
 
 /** A long title is set smaller, so that it fits beside the cover's emoji. */
 export function getCoverTitleVariant(title: string): TextVariant {
