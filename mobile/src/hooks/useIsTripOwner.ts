@@ -1,11 +1,10 @@
-import { useStore } from 'zustand';
-
-import { useRuntime } from './useRuntime';
+import { useTripSelector } from './useTripSelector';
 
 /** Also true for a private trip. */
 export function useIsTripOwner(tripId: string): boolean {
-  return useStore(useRuntime().tripStore.state, ({ documents }) => {
-    const document = documents[tripId];
-    return !document?.trip.isShared || document.trip.ownerId === document.sync.accountId;
-  });
+  const isEditor = useTripSelector(
+    tripId,
+    ({ trip, sync }) => trip.isShared && trip.ownerId !== sync.accountId,
+  );
+  return !isEditor;
 }

@@ -1,15 +1,10 @@
-import { useStore } from 'zustand';
-
 import type { Block } from '../../domain/records';
 import { getSyncState } from '../../domain/syncState';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useTripSelector } from '../../hooks/useTripSelector';
 import { SyncStatusBadge } from './SyncStatusBadge';
 
 /** Renders nothing for a synced block. */
 export function BlockSyncBadge({ block }: { block: Pick<Block, 'id' | 'tripId'> }) {
-  const status = useStore(useRuntime().tripStore.state, ({ documents }) => {
-    const document = documents[block.tripId];
-    return document ? getSyncState(document, block.id).status : 'synced';
-  });
-  return <SyncStatusBadge status={status} />;
+  const status = useTripSelector(block.tripId, document => getSyncState(document, block.id).status);
+  return status && <SyncStatusBadge status={status} />;
 }

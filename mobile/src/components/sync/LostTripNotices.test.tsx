@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildDocument, TRIP_ID } from '../../../test/builders';
 import { pressButton, renderComponent } from '../../../test/render';
 import { shareWithMember } from '../../../test/sharedTrips';
+import { createInvite } from '../../api/invites';
 import { addBlock } from '../../domain/edits/blockEdits';
-import { removeMember } from '../../sync/server/tripActions';
+import { joinTrip, removeMember } from '../../sync/server/tripActions';
 import { LostTripNotices } from './LostTripNotices';
 
 async function renderAfterRemoval(unsentBodies) {
@@ -14,7 +15,8 @@ async function renderAfterRemoval(unsentBodies) {
   }
   await removeMember(owner, TRIP_ID, member.session.getAccountId());
   await member.serverSync.syncTrip(TRIP_ID);
-  return renderComponent(<LostTripNotices />, { services: member.services });
+  const runtime = await renderComponent(<LostTripNotices />, { services: member.services });
+  return { owner, runtime };
 }
 
 describe('LostTripNotices', () => {
@@ -30,13 +32,22 @@ describe('LostTripNotices', () => {
   });
 
   it('keeps unsent blocks as a private trip', async () => {
-    const { tripStore } = await renderAfterRemoval(['Written on the plane']);
+    const { runtime } = await renderAfterRemoval(['Written on the plane']);
 
     await pressButton('Keep as a private trip');
 
-    expect(tripStore.listDocuments()).toMatchObject([
+    expect(runtime.tripStore.listDocuments()).toMatchObject([
       { trip: { isShared: false }, blocks: [{ payload: { body: 'Written on the plane' } }] },
     ]);
+  });
+
+  it('still offers the unsent blocks after joining again', async () => {
+    const { owner, runtime } = await renderAfterRemoval(['Written on the plane']);
+    const { code } = await createInvite(owner.session.getClient(), TRIP_ID);
+
+    await act(() => joinTrip(runtime, code));
+
+    expect(screen.getByText(/“Lisbon” is back, without the changes/)).toBeOnTheScreen();
   });
 
   it('keeps the offer if discarding is cancelled', async () => {

@@ -1,9 +1,8 @@
 import Users from 'lucide-react-native/icons/users';
-import { useStore } from 'zustand';
 
 import type { SyncState } from '../../domain/syncState';
 import type { TripDocument } from '../../domain/tripDocument';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useTripSelector } from '../../hooks/useTripSelector';
 import { Badge } from '../Badge';
 import { SyncStatusBadge } from './SyncStatusBadge';
 
@@ -14,23 +13,19 @@ interface TripBadgesProps {
 
 /** "Shared" and the trip's sync status, as siblings that the parent lays out. */
 export function TripBadges({ tripId, isOnCover = false }: TripBadgesProps) {
-  const { state } = useRuntime().tripStore;
-  const isShared = useStore(state, ({ documents }) => documents[tripId]?.trip.isShared);
-  const status = useStore(state, ({ documents }) => getTripStatus(documents[tripId]));
+  const isShared = useTripSelector(tripId, ({ trip }) => trip.isShared);
+  const status = useTripSelector(tripId, getTripStatus);
   return (
     <>
       {isShared && (
         <Badge label="Shared" icon={Users} tone={isOnCover ? 'surfaceAccent' : 'accent'} />
       )}
-      <SyncStatusBadge status={status} />
+      {status && <SyncStatusBadge status={status} />}
     </>
   );
 }
 
-function getTripStatus(document: TripDocument | undefined): SyncState['status'] {
-  if (!document) {
-    return 'synced';
-  }
+function getTripStatus(document: TripDocument): SyncState['status'] {
   const { queue, failures, conflicts } = document.sync;
   if (queue.length > 0) {
     return 'pending';

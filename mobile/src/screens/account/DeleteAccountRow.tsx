@@ -70,18 +70,17 @@ function buildConfirmation(runtime: AppRuntime): DialogOptions<'keepCopies' | 'd
   const hasUnsentChanges = listAccountTrips(runtime).some(
     document => !ownedTrips.includes(document) && countUnsentChanges(document) > 0,
   );
-  const sentences = [
-    `This erases the account ${runtime.session.state.getState().user?.email} and can't be undone.`,
+  const paragraphs = [
+    `This erases the account ${runtime.session.state.getState().user?.email} and can't be undone. Your private trips stay.`,
     hasOwnedTrips &&
       `The trips that you own are deleted for every member: ${ownedTitles.join(', ')}. You can keep private copies.`,
     hasUnsentChanges
       ? "You leave the trips that you joined, and lose the changes that haven't synced."
       : 'You leave the trips that you joined.',
-    'Your private trips stay.',
   ];
   return {
     title: 'Delete your account?',
-    message: sentences.filter(Boolean).join(' '),
+    message: paragraphs.filter(Boolean).join('\n\n'),
     choices: hasOwnedTrips
       ? [
           { label: 'Keep copies and delete', value: 'keepCopies', tone: 'danger' },
