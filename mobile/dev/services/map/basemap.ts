@@ -16,6 +16,8 @@ const MAX_LABEL_COUNT = 300;
 export class Basemap {
   readonly map: MapLibreMap;
 
+  private camera?: MapCamera;
+
   constructor(
     container: HTMLElement,
     private readonly scheme: ColorScheme,
@@ -29,9 +31,15 @@ export class Basemap {
       fadeDuration: 0,
     });
     this.map.touchZoomRotate.disableRotation();
+    // Several maps on one screen would be landmarks with the same name.
+    this.map.getCanvas().setAttribute('role', 'group');
   }
 
   async moveCamera(camera: MapCamera, isAnimated: boolean): Promise<void> {
+    if (camera === this.camera) {
+      return;
+    }
+    this.camera = camera;
     const { center, zoom = 0 } =
       'bounds' in camera
         ? (this.map.cameraForBounds(camera.bounds, {

@@ -90,6 +90,7 @@ export function buildBasemapStyle(scheme: ColorScheme): StyleSpecification {
   const { accent, textSecondary } = palettes[scheme];
   return {
     version: 8,
+    transition: { duration: 0 },
     sources: {
       streets: STREET_SOURCE,
       world: EMPTY_SOURCE,
