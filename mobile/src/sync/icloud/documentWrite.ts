@@ -31,10 +31,13 @@ export async function writeOwnDocument(
   return 'syncing';
 }
 
-/** Whether the document that the checkpoint's fingerprint relies on is gone or unreadable. */
-function isDocumentMissing(context: TripContext): boolean {
-  const { directory, checkpoint } = context;
-  return checkpoint.documents[directory.ownDocumentPath]
-    ? !directory.ownDocument
-    : directory.documents.every(file => getSkipReason(context, file) !== null);
+/** Whether iCloud may have lost records that it held when the fingerprint was recorded. */
+function isDocumentMissing({ directory, checkpoint, markers, tripId }: TripContext): boolean {
+  // A purge that the trip outlived may have replaced any other device's document.
+  if (checkpoint.documents[directory.ownDocumentPath] || markers.getMarker(tripId)) {
+    return !directory.ownDocument;
+  }
+  return Object.entries(checkpoint.documents).some(
+    ([path, { skipReason }]) => skipReason || !directory.documents.some(file => file.path === path),
+  );
 }

@@ -181,6 +181,20 @@ describe('a restore that is concurrent with a purge', () => {
     expect(getDocument(phone).trip.deletedAt).toBeNull();
   });
 
+  it('recovers an edit that only a third device still holds', async () => {
+    const { fixture, phone, tablet } = await createDevicesWithDeletedTrip();
+    const laptop = await fixture.installApp('laptop');
+    addText(phone, 'Phone');
+    await syncDevices(phone, laptop);
+    setDeleted(tablet, false);
+    await purgeTrip(phone, TRIP_ID);
+    await syncDevices(phone);
+
+    await syncDevices(tablet, laptop);
+
+    expect(listTexts(tablet)).toEqual(['Original', 'Phone']);
+  });
+
   it('does not prevent a later purge', async () => {
     const { fixture, phone, tablet } = await restoreAndPurge();
     await syncDevices(phone, tablet);
