@@ -29,7 +29,11 @@ export function AboutScreen() {
   return (
     <SettingsPage title="About">
       <View style={styles.identity}>
-        <Image source={require('../../../assets/icon.png')} alt="" style={styles.appIcon} />
+        <Image
+          source={require('../../../assets/icon.png')}
+          accessibilityLabel="App icon"
+          style={styles.appIcon}
+        />
         <Title>Daystack</Title>
         <Text color="textSecondary" align="center">
           Plan each day from simple blocks.
