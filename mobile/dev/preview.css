@@ -36,3 +36,13 @@ input[type='checkbox'] + div {
   background-position: center;
   background-size: 70%;
 }
+
+/* A phone's window never scrolls, not even to reveal a menu that is still sliding in. */
+#root [role='main'] {
+  overflow: clip;
+}
+
+/* Text in a row breaks a long word, as it does on a phone. */
+:where(div[dir='auto']) {
+  min-width: 0;
+}

@@ -1,6 +1,9 @@
 // Each module makes the browser behave like a phone in one respect.
 import './backHandler';
 import './caretAtEnd';
+import './coveredScreens.css';
 import './focusWithoutScroll';
 import './layoutOnMove';
+import './listBatching';
 import './longPressClick';
+import './measureLayout';

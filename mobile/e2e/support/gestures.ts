@@ -30,10 +30,13 @@ export async function startTouch(page: Page, ...startPoints: Point[]) {
       const startTimeMs = Date.now();
       for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
         const progress = step / MOVE_STEP_COUNT;
-        const touchPoints = points.map(({ x, y }, index) => ({
-          x: x + (endPoints[index].x - x) * progress,
-          y: y + (endPoints[index].y - y) * progress,
-        }));
+        const touchPoints = points.map((start, index) => {
+          const end = endPoints[index] ?? start;
+          return {
+            x: start.x + (end.x - start.x) * progress,
+            y: start.y + (end.y - start.y) * progress,
+          };
+        });
         await session.send('Input.dispatchTouchEvent', {
           type: 'touchMove',
           touchPoints,

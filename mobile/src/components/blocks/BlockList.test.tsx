@@ -36,10 +36,14 @@ function listRowTitles() {
     .map(handle => handle.props.accessibilityLabel.replace('Reorder ', ''));
 }
 
+function getListProps() {
+  return screen.UNSAFE_getAllByType(ReorderableList).at(-1)?.props;
+}
+
 /** The drag gesture runs on the UI thread, so tests call what the list calls. */
 function emitListEvent(name: 'onDragStart' | 'onDragEnd' | 'onReorder', event: object) {
   return act(async () => {
-    screen.UNSAFE_getAllByType(ReorderableList).at(-1)?.props[name](event);
+    getListProps()[name](event);
     await jest.advanceTimersByTimeAsync(0);
   });
 }
@@ -96,13 +100,27 @@ describe('BlockList', () => {
 });
 
 describe('a drag', () => {
-  it('starts with a haptic', async () => {
+  it('starts from the handle with a haptic', async () => {
     await renderDay(buildTextBlocks('A'));
     jest.mocked(impactAsync).mockClear();
 
-    await emitListEvent('onDragStart', { index: 0 });
+    getListProps().panGesture.handlers.onTouchesDown();
+    await fireEventAsync(screen.getByLabelText('Reorder A'), 'pressIn');
+    await finishAnimations();
 
     expect(impactAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not start if the touch ended before its press arrived', async () => {
+    await renderDay(buildTextBlocks('A'));
+    jest.mocked(impactAsync).mockClear();
+    getListProps().panGesture.handlers.onTouchesDown();
+    getListProps().panGesture.handlers.onTouchesUp();
+
+    await fireEventAsync(screen.getByLabelText('Reorder A'), 'pressIn');
+    await finishAnimations();
+
+    expect(impactAsync).not.toHaveBeenCalled();
   });
 
   it('holds back remote changes', async () => {

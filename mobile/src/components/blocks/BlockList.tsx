@@ -1,6 +1,5 @@
 import { type ReactElement, useCallback, useEffect, useMemo } from 'react';
 import { type ListRenderItem, StyleSheet } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 import { LinearTransition, type ScrollHandlerProcessed } from 'react-native-reanimated';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 
@@ -24,6 +23,8 @@ const WINDOW_SIZE = 5;
 /** The share of the list's height, at each end, in which a dragged row scrolls it. */
 const AUTOSCROLL_THRESHOLD = 0.18;
 const ROW_TRANSITION = LinearTransition.duration(durations.slow);
+/** Keeps unchanged cells from re-rendering with the list. FlatList's types omit this prop. */
+const MEMOIZED_CELL_PROPS = { strictMode: true };
 const DRAGGED_CELL_STYLE = { opacity: 1 };
 
 interface BlockListProps {
@@ -62,8 +63,6 @@ export function BlockList({
   );
   const layout = useListLayout(displayedBlocks, { onScroll, onScrollStep: drag.countScrollStep });
   const { scrollToBlock, highlightedBlockId, ...scroller } = useScrollToBlock(displayedBlocks);
-  // A horizontal swipe is left to the navigator's back gesture.
-  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]).failOffsetX([-24, 24]), []);
 
   useEffect(() => {
     if (scrollToBlockId) {
@@ -79,7 +78,7 @@ export function BlockList({
     }
   }, [scrollToBlock, addedBlockId]);
 
-  const { rowGeneration } = drag;
+  const { rowGeneration, isTouchActive } = drag;
   const getRowKey = useCallback((block: Block) => `${block.id}:${rowGeneration}`, [rowGeneration]);
 
   const renderRow = useCallback<ListRenderItem<Block>>(
@@ -90,9 +89,10 @@ export function BlockList({
         isExiting={exitingBlocks.includes(block)}
         isUpNext={block.id === upNextBlockId}
         isHighlighted={block.id === highlightedBlockId}
+        isTouchActive={isTouchActive}
       />
     ),
-    [enteringBlocks, exitingBlocks, highlightedBlockId, upNextBlockId],
+    [enteringBlocks, exitingBlocks, highlightedBlockId, isTouchActive, upNextBlockId],
   );
 
   return (
@@ -109,12 +109,12 @@ export function BlockList({
         // The window grows during autoscroll, which would otherwise unmount the dragged row.
         windowSize={WINDOW_SIZE + (drag.isDragging ? drag.scrollStepCount : 0)}
         autoscrollThreshold={AUTOSCROLL_THRESHOLD}
-        panGesture={panGesture}
         shouldUpdateActiveItem
         cellAnimations={DRAGGED_CELL_STYLE}
         animationDuration={durations.normal}
         itemLayoutAnimation={ROW_TRANSITION}
         contentContainerStyle={styles.content}
+        {...MEMOIZED_CELL_PROPS}
         {...drag.listProps}
         {...layout.listProps}
         {...scroller.listProps}

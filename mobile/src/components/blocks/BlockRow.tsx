@@ -1,7 +1,12 @@
 import Pin from 'lucide-react-native/icons/pin';
 import { memo, useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useIsActive } from 'react-native-reorderable-list';
 
 import { formatChecklistProgress } from '../../domain/blockDescriptions';
@@ -21,6 +26,7 @@ interface BlockRowProps {
   isExiting: boolean;
   isUpNext: boolean;
   isHighlighted: boolean;
+  isTouchActive: SharedValue<boolean>;
 }
 
 /** A draggable card in `BlockList`. */
@@ -30,6 +36,7 @@ export const BlockRow = memo(function BlockRow({
   isExiting,
   isUpNext,
   isHighlighted,
+  isTouchActive,
 }: BlockRowProps) {
   const styles = useStyles();
   const isDragged = useIsActive();
@@ -41,7 +48,7 @@ export const BlockRow = memo(function BlockRow({
         block={block}
         heading={
           <View style={styles.heading}>
-            <DragHandle block={block} />
+            <DragHandle block={block} isTouchActive={isTouchActive} />
             <KindLabel block={block} />
           </View>
         }

@@ -1,5 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { type AccessibilityActionEvent, Pressable, StyleSheet } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { formatBlockTitle } from '../../domain/blockDescriptions';
@@ -13,9 +14,22 @@ const ACCESSIBILITY_ACTIONS = [
   { name: 'moveDown', label: 'Move down' },
 ];
 
-export function DragHandle({ block }: { block: Block }) {
+interface DragHandleProps {
+  block: Block;
+  /** Whether a finger is on the list. */
+  isTouchActive: SharedValue<boolean>;
+}
+
+export function DragHandle({ block, isTouchActive }: DragHandleProps) {
   const startDrag = useReorderableDrag();
   const { shiftBlock } = useBlockActions(block.tripId);
+
+  function handlePressIn(): void {
+    // A quick tap can end before this runs, and nothing would then end the drag.
+    if (isTouchActive.get()) {
+      startDrag();
+    }
+  }
 
   function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
     shiftBlock(block, nativeEvent.actionName === 'moveUp' ? -1 : 1);
@@ -28,7 +42,7 @@ export function DragHandle({ block }: { block: Block }) {
       aria-label={`Reorder ${formatBlockTitle(block)}`}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAction}
-      onPressIn={startDrag}
+      onPressIn={handlePressIn}
       style={styles.handle}>
       <Icon icon={GripVertical} color="iconMuted" size={18} />
     </Pressable>

@@ -1,5 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import type {
   ReorderableListProps,
   ReorderableListReorderEvent,
@@ -16,12 +18,16 @@ type Move = ReorderableListReorderEvent;
 interface BlockDrag {
   /** True from the lift until the row has settled. */
   isDragging: boolean;
+  isTouchActive: SharedValue<boolean>;
   /** Part of each row's key. It changes when the rows have to lose their drag offsets. */
   rowGeneration: number;
   /** How many times `countScrollStep` was called during the current drag. */
   scrollStepCount: number;
   countScrollStep: () => void;
-  listProps: Pick<ReorderableListProps<Block>, 'onDragStart' | 'onDragEnd' | 'onReorder'>;
+  listProps: Pick<
+    ReorderableListProps<Block>,
+    'panGesture' | 'onDragStart' | 'onDragEnd' | 'onReorder'
+  >;
 }
 
 /** Tracks a drag in a reorderable list, and calls `onDrop` once if it moved a row. */
@@ -31,6 +37,19 @@ export function useBlockDrag(onDrop: (move: Move) => void): BlockDrag {
   const [rowGeneration, setRowGeneration] = useState(0);
   const [scrollStepCount, setScrollStepCount] = useState(0);
   const isDropExpected = useRef(false);
+  const isTouchActive = useSharedValue(false);
+
+  const panGesture = useMemo(
+    () =>
+      Gesture.Pan()
+        // A horizontal swipe is left to the navigator's back gesture.
+        .activeOffsetY([-4, 4])
+        .failOffsetX([-24, 24])
+        .onTouchesDown(() => isTouchActive.set(true))
+        .onTouchesUp(() => isTouchActive.set(false))
+        .onTouchesCancelled(() => isTouchActive.set(false)),
+    [isTouchActive],
+  );
 
   const countScrollStep = useCallback(() => {
     if (isDropExpected.current) {
@@ -89,9 +108,10 @@ export function useBlockDrag(onDrop: (move: Move) => void): BlockDrag {
 
   return {
     isDragging: isLifted || pendingMove !== null,
+    isTouchActive,
     rowGeneration,
     scrollStepCount,
     countScrollStep,
-    listProps: { onDragStart, onDragEnd, onReorder: completeDrop },
+    listProps: { panGesture, onDragStart, onDragEnd, onReorder: completeDrop },
   };
 }

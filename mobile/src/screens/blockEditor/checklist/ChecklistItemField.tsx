@@ -53,7 +53,6 @@ export function ChecklistItemField({
         hasError={fieldState.invalid}
         // A single-line input would turn pasted line breaks into spaces.
         multiline
-        scrollEnabled={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={onReturn}
@@ -88,7 +87,7 @@ export function ChecklistItemField({
 
 const styles = StyleSheet.create({
   box: { gap: 0, paddingHorizontal: 2 },
-  input: { minHeight: 0 },
+  input: { minHeight: 0, maxHeight: 160 },
   checkbox: {
     alignItems: 'center',
     justifyContent: 'center',
