@@ -84,7 +84,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['mobile/**/*.{ts,tsx}'],
+    files: ['{benchmarks,mobile}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     languageOptions: { parserOptions: { projectService: true } },
     rules: {

@@ -5,7 +5,7 @@ import { getTripKey } from '../../src/store/tripStorage';
 
 /** Opens the app with `documents` stored on the device. A reload keeps later edits. */
 export async function launchApp(page: Page, documents: TripDocument[] = []) {
-  const entries = documents.map(document => [
+  const entries = documents.map((document): [string, string] => [
     getTripKey(document.trip.id),
     JSON.stringify(document),
   ]);
