@@ -13,13 +13,25 @@ function getDevelopmentApiUrl(): string {
   return `http://${host ?? 'localhost'}:${process.env.PORT || 8000}`;
 }
 
+function validateReleaseApiUrl(apiUrl: string): void {
+  if (!apiUrl.startsWith('https://') || !URL.canParse(apiUrl)) {
+    throw new Error(`A release build needs an https API_URL in .env; got "${apiUrl}"`);
+  }
+  // Xcode exports this build setting. With another host, invite links would open in Safari.
+  const linkHost = process.env.DAYSTACK_LINK_HOST;
+  const { hostname } = new URL(apiUrl);
+  if (linkHost && linkHost !== hostname) {
+    throw new Error(
+      `Set the Xcode build setting DAYSTACK_LINK_HOST to "${hostname}", the host of API_URL; got "${linkHost}"`,
+    );
+  }
+}
+
 function getApiUrl(): string {
-  const apiUrl = process.env.API_URL?.replace(/\/+$/, '');
+  const apiUrl = process.env.API_URL?.replace(/\/+$/, '') ?? '';
   // Xcode sets CONFIGURATION, and the bundler sets NODE_ENV.
-  const isRelease =
-    process.env.CONFIGURATION === 'Release' || process.env.NODE_ENV === 'production';
-  if (isRelease && !apiUrl?.startsWith('https://')) {
-    throw new Error(`A release build needs an https API_URL in .env; got "${apiUrl ?? ''}"`);
+  if (process.env.CONFIGURATION === 'Release' || process.env.NODE_ENV === 'production') {
+    validateReleaseApiUrl(apiUrl);
   }
   return apiUrl || getDevelopmentApiUrl();
 }
