@@ -32,8 +32,8 @@ export function DeletedTripCard({ trip, remainingDayCount }: DeletedTripCardProp
     onError: showRequestError,
   });
   const subtitle = joinMetadata(
-    trip.startDate && formatTripDates(trip, runtime.formatter),
     remainingDayCount > 0 ? `${formatCount(remainingDayCount, 'day')} left` : 'Erased soon',
+    trip.startDate && formatTripDates(trip, runtime.formatter),
   );
 
   function restoreTrip(): void {

@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -17,6 +17,9 @@ const ILLUSTRATION_CARDS = [
   { icon: MapPin, caption: 'location', title: 'Sunset viewpoint', rotate: '2deg' },
   { icon: ListChecks, caption: 'checklist', title: 'What to pack', rotate: '-1.5deg' },
 ];
+
+/** In a shorter window, the full illustration would push the button under the tab bar. */
+const MIN_FULL_WINDOW_HEIGHT = 700;
 
 export function NoTrips() {
   const navigation = useAppNavigation();
@@ -37,9 +40,11 @@ export function NoTrips() {
 
 function BlockStackIllustration() {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height < MIN_FULL_WINDOW_HEIGHT;
+  const cards = isCompact ? ILLUSTRATION_CARDS.slice(0, 2) : ILLUSTRATION_CARDS;
   return (
     <View aria-hidden style={styles.illustration}>
-      {ILLUSTRATION_CARDS.map(({ icon, caption, title, rotate }) => (
+      {cards.map(({ icon, caption, title, rotate }) => (
         <Card key={title} style={[styles.card, { transform: [{ rotate }] }]}>
           <IconTile icon={icon} />
           <View>
