@@ -6,8 +6,12 @@ export interface DateTimePickerProps {
   accessibilityLabel: string;
   value: CalendarDate | ClockTime;
   minimumDate?: CalendarDate;
-  /** iOS does not call this when the user picks `value` itself, so show `value` as chosen. */
-  onChange: (value: CalendarDate | ClockTime) => void;
+  /**
+   * iOS does not call this when the user picks `value` itself, so show `value` as chosen.
+   *
+   * @param isProvisional - Only the month or the year has changed, so a day may follow.
+   */
+  onChange: (value: CalendarDate | ClockTime, isProvisional?: boolean) => void;
   /** Android's dialog has closed. Called before `onChange`. */
   onClose: () => void;
 }

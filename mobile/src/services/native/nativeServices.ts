@@ -7,6 +7,7 @@ import { createOfflineGeocoder } from '../../geocoding/offlineGeocoder';
 import { locationProvider } from './locationProvider';
 import { createNativeMapView } from './map/NativeMapView';
 import { clipboard } from './clipboard';
+import { getNow } from './clock';
 import { createCloudStore } from './cloudStore';
 import { readDeviceLocale } from './deviceLocale';
 import { subscribeToForeground } from './foreground';
@@ -30,7 +31,7 @@ export function createNativeServices(): AppServices {
     appVersion: settings.appVersion,
     apiUrl: settings.apiUrl,
     locale: readDeviceLocale(),
-    getNow: () => new Date(),
+    getNow,
     createId: randomUUID,
     subscribeToForeground,
     subscribeToLinks,
