@@ -36,4 +36,19 @@ describe('shareSheet', () => {
     expect(writeFile).toHaveBeenCalledWith('/Caches/Day 1.ics', '🚋', 'utf8');
     expect(Share.open.mock.lastCall[0].url).toBe('file:///Caches/Day%201.ics');
   });
+
+  it('rejects if the sheet fails to open', async () => {
+    Share.open.mockRejectedValueOnce(new Error('No activity'));
+
+    await expect(shareSheet.shareText('Lisbon')).rejects.toThrow('No activity');
+  });
+
+  it('opens no sheet if the file cannot be written', async () => {
+    writeFile.mockRejectedValueOnce(new Error('Disk full'));
+    const file = { fileName: 'Day 1.ics', mimeType: 'text/calendar' };
+
+    await expect(shareSheet.shareTextAsFile('', file)).rejects.toThrow('Disk full');
+
+    expect(Share.open).not.toHaveBeenCalled();
+  });
 });
