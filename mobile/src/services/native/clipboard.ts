@@ -1,6 +1,15 @@
 import * as ExpoClipboard from 'expo-clipboard';
+import { Platform } from 'react-native';
 
 import type { Clipboard } from '../clipboard';
+
+/** "Copy" in iOS's share sheet can store a link as a URL without any text. */
+async function readText(): Promise<string> {
+  if (Platform.OS === 'ios' && !(await ExpoClipboard.hasStringAsync())) {
+    return (await ExpoClipboard.getUrlAsync()) ?? '';
+  }
+  return ExpoClipboard.getStringAsync();
+}
 
 export const clipboard: Clipboard = {
   async readContent() {
@@ -9,7 +18,7 @@ export const clipboard: Clipboard = {
       const image = await ExpoClipboard.getImageAsync({ format: 'jpeg' });
       return image && { type: 'image', uri: image.data };
     }
-    const text = await ExpoClipboard.getStringAsync();
+    const text = await readText();
     return text.trim() === '' ? null : { type: 'text', text };
   },
 
