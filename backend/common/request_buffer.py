@@ -18,9 +18,10 @@ QUEUE_TIMEOUT_SECONDS = 5
 
 
 class RequestBuffer:
-    """ASGI middleware that receives the whole body, up to its limit, before Django runs.
+    """ASGI middleware that keeps slow uploads and downloads off the request threads.
 
-    A slow upload therefore occupies none of the request threads.
+    It receives the whole body, up to its limit, before Django runs, and sends the response after
+    Django has finished.
     """
 
     def __init__(self, application: Callable[..., Awaitable[None]]) -> None:
@@ -65,10 +66,17 @@ class RequestBuffer:
         except TimeoutError:
             await _send_error(send, ServiceUnavailableError())
             return
+        response_messages: list[Message] = []
+
+        async def buffer_message(message: Message) -> None:
+            response_messages.append(message)
+
         try:
-            await self.application(scope, receive, send)
+            await self.application(scope, receive, buffer_message)
         finally:
             self.free_threads.release()
+        for message in response_messages:
+            await send(message)
 
 
 async def _send_error(send: Send, error: ApiError) -> None:

@@ -5,6 +5,7 @@ import socket
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from threading import Barrier
+from uuid import uuid4
 
 import requests
 from websockets.sync.client import connect
@@ -40,6 +41,10 @@ class LiveApi:
         return self.send_request(
             "GET", f"/trips/{trip.id}/changes?since={since}", trip.owner
         ).json()
+
+    def upload_image(self, trip, content):
+        path = f"/trips/{trip.id}/media/{uuid4()}"
+        return self.send_request("PUT", path, trip.owner, data=content)
 
     def open_socket(self, path):
         return connect(f"ws://{self.address}{path}", proxy=None)

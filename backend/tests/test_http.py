@@ -1,13 +1,12 @@
 import json
 from contextlib import ExitStack, closing
 from http.client import HTTPConnection
-from uuid import uuid4
 
 import pytest
 from django.core.files.storage import FileSystemStorage
 
 from tests.builders import build_image
-from tests.client import get_error
+from tests.client import create_access_token, get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -63,11 +62,7 @@ def test_json_body_has_at_most_2_mb(live_api, trip, excess, expected_status):
 def test_chunked_image_has_at_most_10_mb(live_api, trip, excess, expected_status):
     chunks = iter([build_image().ljust(10 * 2**20 + excess, b"\0")])
 
-    response = live_api.send_request(
-        "PUT", f"/trips/{trip.id}/media/{uuid4()}", trip.owner, data=chunks
-    )
-
-    assert response.status_code == expected_status
+    assert live_api.upload_image(trip, chunks).status_code == expected_status
 
 
 def test_oversized_body_is_refused_before_authentication(live_api):
@@ -83,5 +78,20 @@ def test_slow_uploads_do_not_occupy_the_request_threads(live_api, settings):
             connection.request(
                 "POST", "/auth/refresh", b"{", JSON_HEADERS | {"Content-Length": "2"}
             )
+
+        assert live_api.send_request("GET", "/health").status_code == 200
+
+
+def test_slow_downloads_do_not_occupy_the_request_threads(live_api, trip, settings):
+    # The image exceeds the socket buffers, so each response stalls after its headers.
+    content = build_image().ljust(settings.MAX_IMAGE_BYTES, b"\0")
+    remote_path = live_api.upload_image(trip, content).json()["remotePath"]
+    headers = {"Authorization": f"Bearer {create_access_token(trip.owner)}"}
+
+    with ExitStack() as connections:
+        for _ in range(settings.REQUEST_THREAD_COUNT):
+            connection = connections.enter_context(closing(HTTPConnection(live_api.address)))
+            connection.request("GET", remote_path, headers=headers)
+            assert connection.getresponse().status == 200
 
         assert live_api.send_request("GET", "/health").status_code == 200
