@@ -12,6 +12,8 @@ from tempfile import TemporaryDirectory
 from config.environment import BACKEND_DIRECTORY
 
 LOOPBACK_HOST = "127.0.0.1"
+# With Uvicorn's default of 5 seconds, a connection closes just as the app's next poll arrives.
+KEEP_ALIVE_SECONDS = 75
 
 Process = subprocess.Popen[bytes]
 
@@ -33,8 +35,9 @@ def run_process(command: list[str], variables: Mapping[str, str]) -> Iterator[Pr
 
 @contextmanager
 def run_api(port: int, variables: Mapping[str, str]) -> Iterator[Process]:
-    command = [sys.executable, "-m", "uvicorn", "config.asgi:application", f"--port={port}"]
-    with run_process(command, variables) as process:
+    command = [sys.executable, "-m", "uvicorn", "config.asgi:application"]
+    options = [f"--port={port}", f"--timeout-keep-alive={KEEP_ALIVE_SECONDS}"]
+    with run_process([*command, *options], variables) as process:
         wait_until(lambda: is_listening(port))
         yield process
 

@@ -13,7 +13,7 @@ from django.core.management import call_command
 from django.db import connection
 
 from dev.database import create_database_if_missing
-from dev.processes import run_worker
+from dev.processes import KEEP_ALIVE_SECONDS, run_worker
 from dev.sign_in import FIXED_CODE
 
 
@@ -41,7 +41,13 @@ def main() -> None:
     with run_worker(variables={}):
         print(f"API: http://localhost:{port} (a phone uses this machine's LAN address)")
         print(f"Sign in with any email address and the code {FIXED_CODE}", flush=True)
-        uvicorn.run("config.asgi:application", host="0.0.0.0", port=port, log_config=None)
+        uvicorn.run(
+            "config.asgi:application",
+            host="0.0.0.0",
+            port=port,
+            timeout_keep_alive=KEEP_ALIVE_SECONDS,
+            log_config=None,
+        )
 
 
 if __name__ == "__main__":
