@@ -1,3 +1,4 @@
+import unicodedata
 from typing import Any
 
 from django.core.validators import EmailValidator
@@ -9,14 +10,19 @@ from common.validation import INVALID_FORMAT
 
 
 class EmailAddressField(TextField):
-    """An email address, trimmed and converted to lowercase."""
+    """An email address in NFKC and lowercase, trimmed and without invisible characters.
+
+    Mail delivery ignores these differences, so they must not create a second account.
+    """
 
     def __init__(self) -> None:
         super().__init__("An email address", max_length=254, allow_blank=False)
         self.validators.append(EmailValidator(code=INVALID_FORMAT))
 
     def to_internal_value(self, data: Any) -> str:
-        return super().to_internal_value(data).strip().lower()
+        text = unicodedata.normalize("NFKC", super().to_internal_value(data))
+        characters = (character for character in text if unicodedata.category(character) != "Cf")
+        return "".join(characters).strip().lower()
 
 
 class SignInCodeSerializer(serializers.Serializer):

@@ -34,6 +34,17 @@ def test_email_ignores_case_and_surrounding_spaces(client):
 
 
 @pytest.mark.parametrize(
+    "text",
+    [f"{EMAIL}\u200b", f"\u202a{EMAIL}\u202c", "traveller@\uff45xample.com"],
+    ids=["zero-width space", "direction marks", "full-width letter"],
+)
+def test_unicode_variant_of_an_email_signs_in_to_the_same_account(client, text):
+    user = UserFactory(email=EMAIL)
+
+    assert client.sign_in(text)["user"]["id"] == str(user.id)
+
+
+@pytest.mark.parametrize(
     "email", ["", "traveller", "a@example.com\nBcc: b@example.com", "a" * 243 + "@example.com"]
 )
 def test_invalid_email_is_refused(client, email):
