@@ -7,7 +7,7 @@ from django.utils import timezone
 from accounts.models import SignInCode
 
 
-class MailDeliveryError(Exception):
+class MailDeliveryError(ConnectionError):
     """Replaces an SMTP error, whose message can quote the recipient or the mail."""
 
 

@@ -11,6 +11,7 @@ SENSITIVE_TEXT = re.compile(
     r"""
     (?<!\S)[^\s@]*@\S+               # a word with an email address
     | \beyJ[\w.-]+                   # a JSON Web Token
+    | (?<=raised\ unexpected:\ ).+   # the exception that Celery quotes above its traceback
     | (?:(?<=/invites/)|(?<=/join/)) # an invite code in a request path
       (?![\w/]+\.py\b).+
     """,

@@ -1,8 +1,11 @@
 import logging
+from unittest.mock import patch
 
 import pytest
+from django.core.mail.backends.locmem import EmailBackend
 from django.db import IntegrityError
 
+from accounts.tasks import send_code_email
 from common.log_formatter import RedactingFormatter
 from tests.client import create_access_token
 from tests.factories import BlockFactory, UserFactory
@@ -14,6 +17,16 @@ def format_log(message, error=None):
     return RedactingFormatter().format(
         logging.makeLogRecord({"msg": message, "exc_info": exc_info})
     )
+
+
+@pytest.fixture
+def log_mail_failure(caplog):
+    def send_failing_mail(error):
+        with patch.object(EmailBackend, "send_messages", side_effect=error):
+            send_code_email.delay("traveller@example.com", "48201937", 10)
+        return RedactingFormatter().format(caplog.records[-1])
+
+    return send_failing_mail
 
 
 @pytest.mark.parametrize(
@@ -43,6 +56,19 @@ def test_traceback_omits_the_row_that_a_database_error_quotes(trip):
 
     assert "IntegrityError" in output
     assert "Door code" not in output
+
+
+def test_failed_task_is_logged_without_its_exception_message(log_mail_failure):
+    error = UnicodeEncodeError("ascii", "SMTP pässword", 6, 7, "ordinal not in range(128)")
+
+    output = log_mail_failure(error)
+
+    assert "UnicodeEncodeError" in output
+    assert "pässword" not in output
+
+
+def test_undelivered_mail_is_logged_with_its_cause(log_mail_failure):
+    assert "EMAIL_URL raised TimeoutError" in log_mail_failure(TimeoutError())
 
 
 def test_server_process_logs_no_invite_code(process_variables, capfd):
