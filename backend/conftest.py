@@ -6,6 +6,7 @@ from django.conf import settings as django_settings
 from django.db import connection
 from django.utils import timezone
 
+from config import celery_app
 from config.environment import parse_storage_url
 from dev.database import replace_database_name
 from dev.processes import LOOPBACK_HOST
@@ -60,11 +61,12 @@ def editor_client(editor):
 
 
 @pytest.fixture(scope="session")
-def process_variables(django_db_setup, tmp_path_factory):
-    """The environment of a server process that uses the test database."""
+def process_variables(django_db_setup, tmp_path_factory, unreachable_address):
+    """The environment of a server process that uses the test database and cannot send mail."""
     database_name = connection.settings_dict["NAME"]
     return {
         "DATABASE_URL": replace_database_name(django_settings.DATABASE_URL, database_name),
+        "EMAIL_URL": f"smtp://{unreachable_address}",
         "MEDIA_STORAGE_URL": tmp_path_factory.mktemp("media").as_uri(),
     }
 
@@ -86,4 +88,6 @@ def session_api(process_variables):
 @pytest.fixture
 def live_api(session_api, transactional_db):
     """A real server process. The test commits its rows, so that the process can read them."""
+    # A test's worker would otherwise run the tasks that earlier tests and runs have enqueued.
+    celery_app.control.purge()
     return session_api
