@@ -22,6 +22,7 @@ const nativeLibraries = {
     'react-native-html-to-pdf',
     'react-native-image-picker',
     'react-native-pdf',
+    'react-native-permissions',
     'react-native-share',
     '**/services/native/**',
   ],

@@ -1,4 +1,5 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { request } from 'react-native-permissions';
 
 import { imagePicker } from './imagePicker';
 
@@ -6,6 +7,27 @@ jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
+
+jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
+
+beforeEach(() => jest.clearAllMocks());
+
+describe('camera access', () => {
+  it('does not open the camera after a refusal', async () => {
+    request.mockResolvedValueOnce('blocked');
+
+    expect(await imagePicker.pickImage('camera')).toEqual({ status: 'permissionDenied' });
+    expect(launchCamera).not.toHaveBeenCalled();
+  });
+
+  it('is not requested for the photo library', async () => {
+    launchImageLibrary.mockResolvedValueOnce({ didCancel: true });
+
+    await imagePicker.pickImage('library');
+
+    expect(request).not.toHaveBeenCalled();
+  });
+});
 
 describe.each([
   ['library', jest.mocked(launchImageLibrary)],
