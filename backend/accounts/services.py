@@ -1,6 +1,7 @@
 from django.db import transaction
 from rest_framework_simplejwt.token_blacklist.models import OutstandingToken
 
+from accounts.locks import lock_user
 from accounts.models import SignInCode, User
 from trips.revisions import increment_revision, lock_trips
 from trips.services import erase_trip
@@ -8,6 +9,7 @@ from trips.services import erase_trip
 
 @transaction.atomic
 def set_display_name(*, user: User, display_name: str) -> None:
+    lock_user(user)
     trips = lock_trips(user.memberships.values_list("trip_id", flat=True))
     user.display_name = display_name
     user.save(update_fields=["display_name"])
@@ -18,6 +20,7 @@ def set_display_name(*, user: User, display_name: str) -> None:
 @transaction.atomic
 def delete_account(user: User) -> None:
     """Erase `user` and the trips that they own, and remove their ID from every other trip."""
+    lock_user(user)
     trip_ids = {
         *user.memberships.values_list("trip_id", flat=True),
         *user.updated_blocks.values_list("trip_id", flat=True).distinct(),

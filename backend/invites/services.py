@@ -4,6 +4,7 @@ from uuid import UUID
 
 from django.db import transaction
 
+from accounts.locks import lock_user
 from accounts.models import User
 from invites.codes import generate_invite_code, normalize_invite_code
 from invites.errors import (
@@ -57,6 +58,7 @@ def preview_invite(*, user: User, code: str, now: datetime) -> InvitePreview:
 @transaction.atomic
 def join_trip(*, user: User, code: str, now: datetime) -> Trip:
     """Add `user` to the invite's trip as an editor, unless they are a member already."""
+    lock_user(user)
     lock_trips([_get_active_invite(code, now).trip_id])
     # Read again under the lock: the invite or the members may have changed while waiting for it.
     preview = preview_invite(user=user, code=code, now=now)

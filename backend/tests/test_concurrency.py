@@ -1,11 +1,15 @@
 from collections import Counter
 from concurrent.futures import FIRST_COMPLETED, ThreadPoolExecutor, wait
+from copy import copy
 
 import pytest
-from django.db import transaction
+from django.db import connection, transaction
 
 from accounts.models import SignInCode
+from accounts.services import delete_account
+from dev.processes import wait_until
 from tests.builders import LATER_TIMESTAMP, build_block, build_checklist_item, build_trip
+from tests.client import get_error
 from tests.factories import InviteFactory, MemberFactory, UserFactory
 from tests.live_api import map_simultaneously
 from trips.revisions import lock_trips
@@ -22,6 +26,12 @@ def verify_simultaneously(live_api, codes):
         lambda body: live_api.send_request("POST", "/auth/verify", json=body),
         [{"email": EMAIL, "code": code} for code in codes],
     )
+
+
+def is_blocking_another_transaction():
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+        return cursor.rowcount > 0
 
 
 @pytest.mark.parametrize("editor_count", [0, 8])
@@ -89,6 +99,27 @@ def test_reader_polling_during_concurrent_writes_misses_nothing(live_api, trip):
 
     received_ids = {block["id"] for pull in pulls for block in pull["blocks"]}
     assert received_ids == {block["id"] for block in blocks}
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        ("PATCH", "/account", {"displayName": "Traveller"}),
+        ("POST", "/trips", build_trip()),
+        ("POST", "/invites/K7QM4XPD/join", None),
+    ],
+)
+def test_write_during_the_deletion_of_its_account_gets_401(live_api, method, path, body):
+    InviteFactory(code="K7QM4XPD")
+    user = UserFactory()
+
+    with ThreadPoolExecutor() as executor, transaction.atomic():
+        # Deleting an instance clears its ID, which the request needs.
+        delete_account(copy(user))
+        write = executor.submit(live_api.send_request, method, path, user, json=body)
+        wait_until(is_blocking_another_transaction)
+
+    assert get_error(write.result()) == (401, "not_authenticated")
 
 
 def test_request_that_finds_no_free_thread_gets_503(live_api, trip, settings):

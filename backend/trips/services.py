@@ -3,6 +3,7 @@ from uuid import UUID
 
 from django.db import transaction
 
+from accounts.locks import lock_user
 from accounts.models import User
 from images.tasks import delete_detached_images
 from trips.access import authorize_member, authorize_owner
@@ -15,6 +16,7 @@ from trips.revisions import increment_revision
 @transaction.atomic
 def share_trip(*, owner: User, record: Record, now: datetime) -> tuple[Trip, bool]:
     """Return the trip and whether this call created it. A repeated call changes nothing."""
+    lock_user(owner)
     deletion_received_at = now if record["deleted_at"] else None
     trip, is_created = Trip.objects.get_or_create(
         id=record["id"],
