@@ -9,6 +9,7 @@ import type {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Block } from '../../domain/records';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 
 /** Well past the end of the list's drop animation. */
 const DROP_TIMEOUT_MS = 600;
@@ -42,6 +43,8 @@ export function useBlockDrag(onDrop: (move: Move) => void): BlockDrag {
   const panGesture = useMemo(
     () =>
       Gesture.Pan()
+        // Beyond the handles, the gesture would cancel taps that slip and the pans of a map.
+        .hitSlop({ left: 0, width: spacing.lg + MIN_TOUCH_SIZE })
         // A horizontal swipe is left to the navigator's back gesture.
         .activeOffsetY([-4, 4])
         .failOffsetX([-24, 24])

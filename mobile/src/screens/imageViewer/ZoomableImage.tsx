@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { fitContainer, ResumableZoom, type SwipeDirection } from 'react-native-zoom-toolkit';
 
 import type { Payload } from '../../domain/payloads';
@@ -17,8 +18,9 @@ export function ZoomableImage({ uri, image, onSwipeDown }: ZoomableImageProps) {
   const size = fitContainer(image.width / image.height, useSafeAreaFrame());
 
   function handleSwipe(direction: SwipeDirection): void {
+    'worklet';
     if (direction === 'down') {
-      onSwipeDown();
+      scheduleOnRN(onSwipeDown);
     }
   }
 
