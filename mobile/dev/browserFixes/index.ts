@@ -2,6 +2,7 @@
 import './backHandler';
 import './caretAtEnd';
 import './coveredScreens.css';
+import './focusedInput';
 import './focusWithoutScroll';
 import './layoutOnMove';
 import './listBatching';
