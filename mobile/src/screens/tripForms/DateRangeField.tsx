@@ -29,7 +29,8 @@ interface DateRangeFieldProps {
 export function DateRangeField({ range, hint, error, onChange }: DateRangeFieldProps) {
   const { DateTimePicker, getNow } = useServices();
   const [activeField, setActiveField] = useState<keyof DateRange | null>(range && 'startDate');
-  const [isEndChosen, setIsEndChosen] = useState(range !== null);
+  // The range as of the user's last choice of an end date.
+  const [chosenRange, setChosenRange] = useState(range);
   const startText = useDateFieldText(range?.startDate ?? null);
   const endText = useDateFieldText(range?.endDate ?? null);
 
@@ -42,26 +43,29 @@ export function DateRangeField({ range, hint, error, onChange }: DateRangeFieldP
   }
 
   /** A start after the chosen end takes the end along, so that the trip keeps its length. */
-  function selectStartDate(startDate: CalendarDate): void {
-    if (!range || !isEndChosen) {
+  function selectStartDate(startDate: CalendarDate, isProvisional = false): void {
+    if (!chosenRange) {
       onChange({ startDate, endDate: startDate });
-    } else if (startDate > range.endDate) {
-      onChange({ startDate, endDate: shiftDate(startDate, countDaysInRange(range) - 1) });
+    } else if (startDate > chosenRange.endDate) {
+      onChange({ startDate, endDate: shiftDate(startDate, countDaysInRange(chosenRange) - 1) });
     } else {
-      onChange({ ...range, startDate });
+      onChange({ ...chosenRange, startDate });
     }
-    setActiveField('endDate');
+    if (!isProvisional) {
+      setActiveField('endDate');
+    }
   }
 
   function selectEndDate(endDate: CalendarDate): void {
-    onChange({ startDate: range?.startDate ?? endDate, endDate });
-    setIsEndChosen(true);
+    const newRange = { startDate: range?.startDate ?? endDate, endDate };
+    onChange(newRange);
+    setChosenRange(newRange);
   }
 
   function clearDates(): void {
     onChange(null);
     setActiveField(null);
-    setIsEndChosen(false);
+    setChosenRange(null);
   }
 
   return (

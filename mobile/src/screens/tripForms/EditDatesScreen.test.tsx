@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildBlock } from '../../../test/builders';
 import { buildDatedTrip } from '../../../test/datedTrips';
@@ -12,6 +12,10 @@ async function openForm(startDate: string, endDate: string, plannedDates: string
   const { tripStore } = await openTrip(document);
   await selectTripAction('Edit dates');
   return { document, tripStore };
+}
+
+function turnMonthWheel(startDate: string) {
+  return fireEventAsync(screen.getByLabelText('Choose start date'), 'changeText', startDate, true);
 }
 
 async function saveDates(startDate: string, endDate: string) {
@@ -94,6 +98,23 @@ describe('Edit dates', () => {
     await typeText('Choose start date', '2027-06-10');
 
     expect(screen.getByLabelText('Choose end date')).toHaveDisplayValue('2027-06-12');
+  });
+
+  it('stays on the start date while the month wheel turns', async () => {
+    await openForm('2027-06-03', '2027-06-05', []);
+
+    await turnMonthWheel('2027-09-03');
+
+    expect(screen.getByLabelText('Choose start date')).toHaveDisplayValue('2027-09-03');
+  });
+
+  it('restores the end when the month wheel turns back', async () => {
+    await openForm('2027-06-03', '2027-06-05', []);
+    await turnMonthWheel('2027-09-03');
+
+    await turnMonthWheel('2027-06-03');
+
+    expect(screen.getByRole('button', { name: 'End date, Sat 5 Jun' })).toBeVisible();
   });
 
   it('keeps every day when the dates are removed', async () => {
