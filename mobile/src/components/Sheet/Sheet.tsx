@@ -2,16 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode, Ref } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { FocusDeferralContext, useIsOpening } from './autoFocus';
 import { SheetHandle } from './SheetHandle';
 
 /** Keeps the error line below the focused field clear of the keyboard. */
 const KEYBOARD_CLEARANCE = 72;
+
+const CLOSE_SWIPE_DISTANCE = 40;
 
 interface SheetProps {
   title?: string;
@@ -41,12 +45,19 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const isOpening = useIsOpening();
   const isFullHeight = height === 'full';
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
   const scrollProps = {
     keyboardShouldPersistTaps: 'handled' as const,
     contentContainerStyle: [styles.content, !footer && bottomPadding],
   };
+  // The navigator's own swipe starts at the top of the screen, which a short sheet does not reach.
+  const closeSwipe = Gesture.Pan()
+    .enabled(!isFullHeight)
+    .activeOffsetY(CLOSE_SWIPE_DISTANCE)
+    .runOnJS(true)
+    .onStart(() => navigation.goBack());
 
   return (
     <KeyboardAvoidingView behavior="padding" enabled={!isFullHeight} style={styles.container}>
@@ -60,23 +71,27 @@ export function Sheet({
       <View
         onAccessibilityEscape={navigation.goBack}
         style={[styles.sheet, isFullHeight && styles.container]}>
-        <SheetHandle />
-        <View style={styles.header}>
-          {leading ?? (
-            <IconButton icon={X} label="Close" tone="muted" onPress={navigation.goBack} />
-          )}
-          <View style={styles.container}>
-            {title ? (
-              <Text role="heading" variant="heading" numberOfLines={2}>
-                {title}
-              </Text>
-            ) : null}
+        <GestureDetector gesture={closeSwipe}>
+          <View>
+            <SheetHandle />
+            <View style={styles.header}>
+              {leading ?? (
+                <IconButton icon={X} label="Close" tone="muted" onPress={navigation.goBack} />
+              )}
+              <View style={styles.container}>
+                {title ? (
+                  <Text role="heading" variant="heading" numberOfLines={2}>
+                    {title}
+                  </Text>
+                ) : null}
+              </View>
+              {trailing}
+            </View>
           </View>
-          {trailing}
-        </View>
+        </GestureDetector>
         {isFullHeight ? (
           <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...scrollProps}>
-            {children}
+            <FocusDeferralContext value={isOpening}>{children}</FocusDeferralContext>
           </KeyboardAwareScrollView>
         ) : (
           <ScrollView ref={scrollRef} alwaysBounceVertical={false} {...scrollProps}>

@@ -1,2 +1,3 @@
+export { useAutoFocus } from './autoFocus';
 export * from './Sheet';
 export * from './SheetHandle';

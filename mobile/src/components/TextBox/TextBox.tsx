@@ -1,11 +1,12 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, typography, useTheme } from '../../theme';
 import { useInputBoxStyle } from '../Field';
+import { useAutoFocus } from '../Sheet';
 
 export interface TextBoxProps extends TextInputProps {
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInput | null>;
   hasError?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -14,6 +15,8 @@ export interface TextBoxProps extends TextInputProps {
 
 /** A text input in the app's rounded box, without a label. */
 export function TextBox({
+  ref,
+  autoFocus = false,
   hasError = false,
   leading,
   trailing,
@@ -26,10 +29,16 @@ export function TextBox({
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  const shouldFocusOnMount = useAutoFocus(input, autoFocus);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
+
   return (
     <View style={[useInputBoxStyle({ isFocused, hasError }), boxStyle]}>
       {leading}
       <TextInput
+        ref={input}
+        autoFocus={shouldFocusOnMount}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textSecondary}

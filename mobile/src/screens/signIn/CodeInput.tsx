@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useInputBoxStyle } from '../../components/Field';
+import { useAutoFocus } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { fonts, radii, spacing, useTheme } from '../../theme';
 import { parseSignInCode, SIGN_IN_CODE_LENGTH } from './signInCode';
@@ -16,6 +17,8 @@ interface CodeInputProps {
 export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
   const { scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  const shouldFocusOnMount = useAutoFocus(input, true);
   return (
     <View>
       <View aria-hidden style={styles.boxes}>
@@ -30,9 +33,10 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
         ))}
       </View>
       <TextInput
+        ref={input}
         aria-label="Sign-in code"
         autoComplete="one-time-code"
-        autoFocus
+        autoFocus={shouldFocusOnMount}
         caretHidden
         inputMode="numeric"
         keyboardAppearance={scheme}
