@@ -4,6 +4,7 @@ import { buildBlock } from '../../../test/builders';
 import { buildDatedTrip } from '../../../test/datedTrips';
 import { pressButton, typeText } from '../../../test/render';
 import { listDayRows, openTrip, selectMenuItem } from '../../../test/tripScreens';
+import { addBlock } from '../../domain/edits/blockEdits';
 import { setDayDate } from '../../domain/edits/dayEdits';
 
 const lisbon = buildDatedTrip({
@@ -106,6 +107,17 @@ describe("a day's menu", () => {
     expect(tripStore.listDocuments()).toMatchObject([
       { days: [{ label: 'Sintra' }], blocks: [{ dayId: null }] },
     ]);
+  });
+
+  it('asks again if a block arrived during the confirmation', async () => {
+    const { tripStore } = await selectDayAction('Delete day');
+    const edit = addBlock(lisbon.days[0].id, buildBlock('link'));
+    await act(async () => tripStore.editTrip(lisbon.trip.id, edit));
+
+    await pressButton('Delete day and 1 block');
+
+    expect(tripStore.listDocuments()[0].blocks).toHaveLength(2);
+    expect(screen.getByRole('button', { name: 'Delete day and 2 blocks' })).toBeOnTheScreen();
   });
 
   it('keeps the day on Cancel', async () => {

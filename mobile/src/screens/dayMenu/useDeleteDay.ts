@@ -42,10 +42,18 @@ export function useDeleteDay(
   const editTrip = useTripEditor(tripId);
 
   return useCallback(
-    async (day, onDeleted) => {
-      const document = tripStore.getDocument(tripId);
-      const blockCount = document ? listBlocks(document, day.id).length : 0;
-      const blockAction = await showDialog(buildDialog(day, blockCount));
+    async function requestDeletion(day, onDeleted): Promise<void> {
+      function listBlockIds(): string[] {
+        const document = tripStore.getDocument(tripId);
+        return document ? listBlocks(document, day.id).map(block => block.id) : [];
+      }
+
+      const blockIds = listBlockIds();
+      const blockAction = await showDialog(buildDialog(day, blockIds.length));
+      // A block that arrived while the dialog was open is not covered by the answer.
+      if (blockAction === 'delete' && listBlockIds().some(id => !blockIds.includes(id))) {
+        return requestDeletion(day, onDeleted);
+      }
       if (blockAction && editTrip(deleteDay(day.id, blockAction))) {
         onDeleted?.();
         showToast(
