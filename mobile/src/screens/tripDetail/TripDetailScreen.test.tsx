@@ -11,6 +11,7 @@ import {
   selectTripAction,
 } from '../../../test/tripScreens';
 import { addBlock } from '../../domain/edits/blockEdits';
+import { setTripDetails } from '../../domain/edits/tripEdits';
 
 const FULL_YEAR = { startDate: '2028-01-01', endDate: '2028-12-31' };
 
@@ -89,6 +90,17 @@ describe('the trip menu', () => {
     await pressButton('Save');
 
     expect(await screen.findByRole('heading', { name: 'Portugal' })).toBeVisible();
+  });
+
+  it('keeps a title that changed while the untouched Rename form was open', async () => {
+    const document = buildDatedTrip();
+    const { tripStore } = await openTrip(document);
+    await selectTripAction('Rename');
+    await act(async () => tripStore.editTrip(document.trip.id, setTripDetails({ title: 'Porto' })));
+
+    await pressButton('Save');
+
+    expect(tripStore.listDocuments()[0].trip.title).toBe('Porto');
   });
 
   it('changes the cover', async () => {

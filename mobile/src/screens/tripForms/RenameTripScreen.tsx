@@ -18,7 +18,12 @@ export function RenameTripScreen({ route }: ScreenProps<'RenameTrip'>) {
   const title = useTripDocument(tripId)?.trip.title ?? '';
   const editTrip = useTripEditor(tripId);
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { title } });
-  const submitForm = useFormSubmit(form, details => editTrip(setTripDetails(details)) !== null);
+
+  // An untouched title is not written, so that it cannot undo another member's edit.
+  const submitForm = useFormSubmit(
+    form,
+    details => !form.formState.isDirty || editTrip(setTripDetails(details)) !== null,
+  );
 
   return (
     <FormSheet title="Rename trip" onSave={submitForm}>
