@@ -71,6 +71,15 @@ describe('BlockList', () => {
     expect(renderView.mock.calls.map(([{ block }]) => block.id)).toEqual([checklist.id]);
   });
 
+  it('does not re-render the list when an item is checked', async () => {
+    await renderDay([buildDayBagChecklist()]);
+    const initialProps = getListProps();
+
+    await fireEventAsync.press(screen.getByRole('checkbox', { name: 'Water' }));
+
+    expect(getListProps()).toBe(initialProps);
+  });
+
   it.each([
     ['moveUp', 'B', ['B', 'A', 'C']],
     ['moveDown', 'B', ['A', 'C', 'B']],
@@ -178,7 +187,7 @@ describe('scrolling', () => {
 
     await renderComponent(
       <BlockList
-        document={document}
+        tripId={document.trip.id}
         dayId={FIRST_DAY_ID}
         scrollToBlockId={document.blocks[40].id}
       />,

@@ -1,18 +1,16 @@
-import { type ReactElement, useCallback, useEffect, useMemo } from 'react';
+import { type ReactElement, useCallback, useEffect } from 'react';
 import { type ListRenderItem, StyleSheet } from 'react-native';
 import { LinearTransition, type ScrollHandlerProcessed } from 'react-native-reanimated';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 
 import { reorderBlocks } from '../../domain/edits/blockPositionEdits';
-import { listBlocks } from '../../domain/ordering';
-import type { Block } from '../../domain/records';
-import type { TripDocument } from '../../domain/tripDocument';
+import { findBlock } from '../../domain/tripDocument';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTripEditor } from '../../hooks/useTripEditor';
 import { durations } from '../../theme';
 import { BlockRow } from './BlockRow';
 import { useBlockDrag } from './useBlockDrag';
-import { useDisplayedBlocks } from './useDisplayedBlocks';
+import { useDisplayedIds } from './useDisplayedBlocks';
 import { LayoutListenersContext, useListLayout } from './useListLayout';
 import { useScrollToBlock } from './useScrollToBlock';
 
@@ -28,7 +26,7 @@ const MEMOIZED_CELL_PROPS = { strictMode: true };
 const DRAGGED_CELL_STYLE = { opacity: 1 };
 
 interface BlockListProps {
-  document: TripDocument;
+  tripId: string;
   /** `null` lists Trip Info's own blocks. To switch lists, change the `key` too. */
   dayId: string | null;
   scrollToBlockId?: string;
@@ -41,7 +39,7 @@ interface BlockListProps {
 
 /** The reorderable, virtualized blocks of a day or of Trip Info. */
 export function BlockList({
-  document,
+  tripId,
   dayId,
   scrollToBlockId,
   upNextBlockId,
@@ -50,19 +48,14 @@ export function BlockList({
   emptyState,
   onScroll,
 }: BlockListProps) {
-  const { deviceId } = useRuntime().tripStore;
-  const editTrip = useTripEditor(document.trip.id);
-  const blocks = useMemo(() => listBlocks(document, dayId), [document, dayId]);
+  const { tripStore } = useRuntime();
+  const editTrip = useTripEditor(tripId);
   const drag = useBlockDrag(({ from, to }) => {
-    const orderedIds = reorderItems(displayedBlocks, from, to).map(block => block.id);
-    editTrip(reorderBlocks(dayId, orderedIds));
+    editTrip(reorderBlocks(dayId, reorderItems(displayedIds, from, to)));
   });
-  const { displayedBlocks, enteringBlocks, exitingBlocks } = useDisplayedBlocks(
-    blocks,
-    drag.isDragging,
-  );
-  const layout = useListLayout(displayedBlocks, { onScroll, onScrollStep: drag.countScrollStep });
-  const { scrollToBlock, highlightedBlockId, ...scroller } = useScrollToBlock(displayedBlocks);
+  const { displayedIds, enteringIds, exitingIds } = useDisplayedIds(tripId, dayId, drag.isDragging);
+  const layout = useListLayout(displayedIds, { onScroll, onScrollStep: drag.countScrollStep });
+  const { scrollToBlock, highlightedBlockId, ...scroller } = useScrollToBlock(displayedIds);
 
   useEffect(() => {
     if (scrollToBlockId) {
@@ -71,35 +64,42 @@ export function BlockList({
   }, [scrollToBlock, scrollToBlockId]);
 
   // Another member's new block never moves the list.
-  const addedBlockId = enteringBlocks.find(block => block.deviceId === deviceId)?.id;
   useEffect(() => {
+    const document = tripStore.getDocument(tripId);
+    const addedBlockId = enteringIds.find(
+      id => document && findBlock(document, id)?.deviceId === tripStore.deviceId,
+    );
     if (addedBlockId) {
       scrollToBlock(addedBlockId);
     }
-  }, [scrollToBlock, addedBlockId]);
+  }, [enteringIds, scrollToBlock, tripId, tripStore]);
 
   const { rowGeneration, isTouchActive } = drag;
-  const getRowKey = useCallback((block: Block) => `${block.id}:${rowGeneration}`, [rowGeneration]);
+  const getRowKey = useCallback(
+    (blockId: string) => `${blockId}:${rowGeneration}`,
+    [rowGeneration],
+  );
 
-  const renderRow = useCallback<ListRenderItem<Block>>(
-    ({ item: block }) => (
+  const renderRow = useCallback<ListRenderItem<string>>(
+    ({ item: blockId }) => (
       <BlockRow
-        block={block}
-        isEntering={enteringBlocks.includes(block)}
-        isExiting={exitingBlocks.includes(block)}
-        isUpNext={block.id === upNextBlockId}
-        isHighlighted={block.id === highlightedBlockId}
+        tripId={tripId}
+        blockId={blockId}
+        isEntering={enteringIds.includes(blockId)}
+        isExiting={exitingIds.includes(blockId)}
+        isUpNext={blockId === upNextBlockId}
+        isHighlighted={blockId === highlightedBlockId}
         isTouchActive={isTouchActive}
       />
     ),
-    [enteringBlocks, exitingBlocks, highlightedBlockId, isTouchActive, upNextBlockId],
+    [enteringIds, exitingIds, highlightedBlockId, isTouchActive, tripId, upNextBlockId],
   );
 
   return (
     <LayoutListenersContext value={layout.listeners}>
       <ReorderableList
         testID="block-list"
-        data={displayedBlocks}
+        data={displayedIds}
         keyExtractor={getRowKey}
         renderItem={renderRow}
         ListHeaderComponent={header}

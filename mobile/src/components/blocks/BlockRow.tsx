@@ -19,9 +19,11 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { BlockCard } from './BlockCard';
 import { DragHandle } from './DragHandle';
+import { useDisplayedBlock } from './useDisplayedBlocks';
 
 interface BlockRowProps {
-  block: Block;
+  tripId: string;
+  blockId: string;
   isEntering: boolean;
   isExiting: boolean;
   isUpNext: boolean;
@@ -31,7 +33,8 @@ interface BlockRowProps {
 
 /** A draggable card in `BlockList`. */
 export const BlockRow = memo(function BlockRow({
-  block,
+  tripId,
+  blockId,
   isEntering,
   isExiting,
   isUpNext,
@@ -41,6 +44,10 @@ export const BlockRow = memo(function BlockRow({
   const styles = useStyles();
   const isDragged = useIsActive();
   const transitionStyle = useTransitionStyle(isEntering, isExiting);
+  const block = useDisplayedBlock(tripId, blockId);
+  if (!block) {
+    return null;
+  }
 
   return (
     <Animated.View style={[transitionStyle, isExiting && styles.exiting]}>

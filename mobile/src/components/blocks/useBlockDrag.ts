@@ -8,7 +8,6 @@ import type {
 } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Block } from '../../domain/records';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 
 /** Well past the end of the list's drop animation. */
@@ -26,7 +25,7 @@ interface BlockDrag {
   scrollStepCount: number;
   countScrollStep: () => void;
   listProps: Pick<
-    ReorderableListProps<Block>,
+    ReorderableListProps<string>,
     'panGesture' | 'onDragStart' | 'onDragEnd' | 'onReorder'
   >;
 }

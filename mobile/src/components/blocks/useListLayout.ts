@@ -8,8 +8,6 @@ import {
 import type { ReorderableListProps } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Block } from '../../domain/records';
-
 /** The scroll distance, in points, after which the listeners are called again. */
 export const SCROLL_STEP = 150;
 
@@ -26,12 +24,12 @@ interface ScrollHandlers {
 
 interface ListLayout {
   listeners: LayoutListeners;
-  listProps: Pick<ReorderableListProps<Block>, 'onScroll' | 'onContentSizeChange'>;
+  listProps: Pick<ReorderableListProps<string>, 'onScroll' | 'onContentSizeChange'>;
 }
 
-/** Calls `listeners` when a list scrolls, its height changes or its `blocks` do. */
+/** Calls `listeners` when a list scrolls, its height changes or its `blockIds` do. */
 export function useListLayout(
-  blocks: Block[],
+  blockIds: string[],
   { onScroll, onScrollStep }: ScrollHandlers,
 ): ListLayout {
   const [listeners] = useState<LayoutListeners>(() => new Set());
@@ -48,7 +46,7 @@ export function useListLayout(
   });
   const handleScroll = useComposedEventHandler([trackScrollStep, onScroll ?? null]);
 
-  useEffect(notifyListeners, [notifyListeners, blocks]);
+  useEffect(notifyListeners, [notifyListeners, blockIds]);
 
   return { listeners, listProps: { onScroll: handleScroll, onContentSizeChange: notifyListeners } };
 }

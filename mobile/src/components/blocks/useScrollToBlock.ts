@@ -1,9 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { type RefObject, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-
-import type { Block } from '../../domain/records';
 
 /** Gives new rows time to be measured. */
 const SCROLL_DELAY_MS = 60;
@@ -19,17 +17,17 @@ interface ScrollRequest {
 interface BlockScroller {
   highlightedBlockId: string | undefined;
   scrollToBlock: (blockId: string) => void;
-  listProps: { ref: RefObject<FlatList<Block> | null> } & Pick<
-    FlatListProps<Block>,
+  listProps: { ref: RefObject<FlatList<string> | null> } & Pick<
+    FlatListProps<string>,
     'onScrollToIndexFailed' | 'onScrollBeginDrag'
   >;
 }
 
-/** Scrolls a list of `blocks` to a row and highlights it briefly, once its screen is focused. */
-export function useScrollToBlock(blocks: Block[]): BlockScroller {
-  const list = useRef<FlatList<Block>>(null);
+/** Scrolls a list of `blockIds` to a row and highlights it briefly, once its screen is focused. */
+export function useScrollToBlock(blockIds: string[]): BlockScroller {
+  const list = useRef<FlatList<string>>(null);
   const isMotionReduced = useReducedMotion();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const [request, setRequest] = useState<ScrollRequest | null>(null);
 
   const scrollToBlock = useCallback(
@@ -39,21 +37,27 @@ export function useScrollToBlock(blocks: Block[]): BlockScroller {
 
   const attemptScroll = useEffectEvent((blockId: string) => {
     setRequest({ blockId, isComplete: true });
-    const index = blocks.findIndex(block => block.id === blockId);
+    const index = blockIds.indexOf(blockId);
     if (index >= 0) {
       list.current?.scrollToIndex({ index, viewOffset: VIEW_OFFSET, animated: !isMotionReduced });
     }
   });
 
   useEffect(() => {
-    if (!request || !isFocused) {
+    if (!request || !navigation.isFocused()) {
       return;
     }
     const timer = request.isComplete
       ? setTimeout(() => setRequest(null), HIGHLIGHT_MS)
       : setTimeout(() => attemptScroll(request.blockId), SCROLL_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [request, isFocused]);
+  }, [request, navigation]);
+
+  // Unlike `useIsFocused`, this renders the list only if a request is waiting.
+  useEffect(
+    () => navigation.addListener('focus', () => setRequest(current => current && { ...current })),
+    [navigation],
+  );
 
   return {
     highlightedBlockId: request?.blockId,

@@ -9,8 +9,8 @@ import { addBlock, restoreBlockAsCopy, setBlockContent } from '../../domain/edit
 import type { TripEdit } from '../../domain/edits/edit';
 import type { BlockDraft, BlockKind } from '../../domain/payloads';
 import { findBlock } from '../../domain/tripDocument';
-import { useTripDocument } from '../../hooks/useTripDocument';
 import { useTripEditor } from '../../hooks/useTripEditor';
+import { useTripSelector } from '../../hooks/useTripSelector';
 import { type BlockEditorParams, useAppNavigation } from '../../navigation/routes';
 
 export interface BlockEditorProps<Kind extends BlockKind> {
@@ -39,10 +39,13 @@ export function BlockFormSheet<Input extends FieldValues, Output>({
   children,
 }: BlockFormSheetProps<Input, Output>) {
   const navigation = useAppNavigation();
-  const document = useTripDocument(params.tripId);
   const editTrip = useTripEditor(params.tripId);
   const [isDiscarded, setIsDiscarded] = useState(false);
-  const isDeleted = params.mode === 'edit' && document && !findBlock(document, params.block.id);
+  const isShared = useTripSelector(params.tripId, ({ trip }) => trip.isShared);
+  const isDeleted = useTripSelector(
+    params.tripId,
+    document => params.mode === 'edit' && !findBlock(document, params.block.id),
+  );
   const hasUnsavedInput = form.formState.isDirty || params.mode === 'paste';
 
   const submitForm = useFormSubmit(
@@ -62,13 +65,13 @@ export function BlockFormSheet<Input extends FieldValues, Output>({
     <FormSheet
       title={BLOCK_KIND_LABELS[kind]}
       saveLabel={isDeleted ? 'Restore' : 'Save'}
-      isSaving={isBusy || form.formState.isSubmitting}
+      isSaving={isBusy}
       onSave={submitForm}>
       {isDeleted && (
         <Notice
           icon={Trash}
           message={
-            document.trip.isShared
+            isShared
               ? 'This block was deleted by another member'
               : 'This block was deleted on another device'
           }

@@ -7,19 +7,20 @@ import { MissingTrip } from '../../components/MissingTrip';
 import { Screen } from '../../components/Screen';
 import { listNumberedDays } from '../../domain/dayDescriptions';
 import { useLiveSync } from '../../hooks/useLiveSync';
-import { useTripDocument } from '../../hooks/useTripDocument';
+import { useTripSelector } from '../../hooks/useTripSelector';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { DayPlan } from './DayPlan';
 
 export function DayDetailScreen({ route }: ScreenProps<'DayDetail'>) {
   const { tripId, dayId, blockId } = route.params;
   const navigation = useAppNavigation();
-  const document = useTripDocument(tripId);
-  const days = useMemo(() => listNumberedDays(document?.days ?? []), [document?.days]);
+  const trip = useTripSelector(tripId, document => document.trip);
+  const storedDays = useTripSelector(tripId, document => document.days);
+  const days = useMemo(() => listNumberedDays(storedDays ?? []), [storedDays]);
   const day = days.find(({ id }) => id === dayId);
   useLiveSync(tripId);
 
-  if (!document || document.trip.deletedAt) {
+  if (!trip || trip.deletedAt) {
     return <MissingTrip />;
   }
   if (!day) {
@@ -38,5 +39,5 @@ export function DayDetailScreen({ route }: ScreenProps<'DayDetail'>) {
       </Screen>
     );
   }
-  return <DayPlan document={document} days={days} day={day} scrollToBlockId={blockId} />;
+  return <DayPlan days={days} day={day} scrollToBlockId={blockId} />;
 }

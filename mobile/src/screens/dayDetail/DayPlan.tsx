@@ -10,8 +10,8 @@ import { toCalendarDate } from '../../domain/dates';
 import type { NumberedDay } from '../../domain/dayDescriptions';
 import { listBlocks } from '../../domain/ordering';
 import { findNextTimeBlock } from '../../domain/today';
-import type { TripDocument } from '../../domain/tripDocument';
 import { useNow } from '../../hooks/useNow';
+import { useTripSelector } from '../../hooks/useTripSelector';
 import { useAppNavigation } from '../../navigation/routes';
 import { radii, spacing } from '../../theme';
 import { AddBlockBar } from './AddBlockBar';
@@ -19,16 +19,18 @@ import { DayHeader } from './DayHeader';
 import { DayStrip } from './DayStrip';
 
 interface DayPlanProps {
-  document: TripDocument;
   days: NumberedDay[];
   day: NumberedDay;
   scrollToBlockId?: string;
 }
 
-export function DayPlan({ document, days, day, scrollToBlockId }: DayPlanProps) {
+export function DayPlan({ days, day, scrollToBlockId }: DayPlanProps) {
   const navigation = useAppNavigation();
   const now = useNow();
-  const upNextBlock = findNextTimeBlock(day, listBlocks(document, day.id), now);
+  const upNextBlockId = useTripSelector(
+    day.tripId,
+    document => findNextTimeBlock(day, listBlocks(document, day.id), now)?.id,
+  );
   const selectDay = useCallback(
     (dayId: string) => navigation.setParams({ dayId, blockId: undefined }),
     [navigation],
@@ -47,10 +49,10 @@ export function DayPlan({ document, days, day, scrollToBlockId }: DayPlanProps) 
       )}
       <BlockList
         key={day.id}
-        document={document}
+        tripId={day.tripId}
         dayId={day.id}
         scrollToBlockId={scrollToBlockId}
-        upNextBlockId={upNextBlock?.id}
+        upNextBlockId={upNextBlockId}
         header={
           <View style={styles.listHeader}>
             <SyncNotices tripId={day.tripId} dayId={day.id} style={styles.notices} />

@@ -4,7 +4,7 @@ import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimate
 import { BlockList } from '../../components/blocks';
 import { MissingTrip } from '../../components/MissingTrip';
 import { useLiveSync } from '../../hooks/useLiveSync';
-import { useTripDocument } from '../../hooks/useTripDocument';
+import { useTripSelector } from '../../hooks/useTripSelector';
 import type { MainRoutes, ScreenProps } from '../../navigation/routes';
 import { DayList } from './DayList';
 import { PinnedBlockList } from './PinnedBlockList';
@@ -17,34 +17,35 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>) {
   return <TripDetail key={route.params.tripId} {...route.params} />;
 }
 
-/** Only Trip Info's own blocks follow the whole document; the other parts are memoized. */
+/** Each part selects its own blocks, so an edit in an open day renders nothing here. */
 function TripDetail({ tripId, blockId }: MainRoutes['TripDetail']) {
-  const document = useTripDocument(tripId);
+  const trip = useTripSelector(tripId, document => document.trip);
+  const days = useTripSelector(tripId, document => document.days);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
   useLiveSync(tripId);
 
-  if (!document || document.trip.deletedAt) {
+  if (!trip || !days || trip.deletedAt) {
     return <MissingTrip />;
   }
   return (
     <View style={styles.screen}>
-      <TripTopBar trip={document.trip} scrollOffset={scrollOffset} />
+      <TripTopBar trip={trip} scrollOffset={scrollOffset} />
       <BlockList
-        document={document}
+        tripId={tripId}
         dayId={null}
         scrollToBlockId={blockId}
         onScroll={handleScroll}
         header={
           <>
-            <TripCoverHeader trip={document.trip} dayCount={document.days.length} />
+            <TripCoverHeader trip={trip} dayCount={days.length} />
             <TripInfoHeader tripId={tripId} />
           </>
         }
         footer={
           <>
-            <PinnedBlockList tripId={tripId} days={document.days} />
-            <DayList tripId={tripId} days={document.days} />
+            <PinnedBlockList tripId={tripId} days={days} />
+            <DayList tripId={tripId} days={days} />
           </>
         }
       />

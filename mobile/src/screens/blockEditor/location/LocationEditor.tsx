@@ -68,7 +68,12 @@ export function LocationEditor({ params, initialPayload }: BlockEditorProps<'loc
   }
 
   return (
-    <BlockFormSheet params={params} kind="location" form={form} createDraft={createDraft}>
+    <BlockFormSheet
+      params={params}
+      kind="location"
+      form={form}
+      isBusy={form.formState.isSubmitting}
+      createDraft={createDraft}>
       <PlaceSearch tripArea={tripArea} autoFocus={!initialPayload} onChoose={choosePlace} />
       <PointField form={form} onPickPoint={() => void openPicker()} />
       <PointActions
