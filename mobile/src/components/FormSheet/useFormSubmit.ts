@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -18,6 +18,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
   hasUnsavedInput = form.formState.isDirty,
 ): () => void {
   const navigation = useNavigation();
+  const route = useRoute();
   const confirm = useConfirm();
   // Stays true after a successful save, so that a second tap cannot save twice.
   const isSaving = useRef(false);
@@ -33,6 +34,9 @@ export function useFormSubmit<Input extends FieldValues, Output>(
       }));
     if (canLeave) {
       navigation.dispatch(data.action);
+    } else if (!navigation.isFocused()) {
+      // An invite link has opened Join above the form.
+      navigation.dispatch(StackActions.popTo(route.name, route.params));
     }
   });
 

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 
 import { BLOCK_KIND_LABELS } from '../../domain/blockDescriptions';
 import { BLOCK_KINDS, type BlockKind } from '../../domain/payloads';
-import { useRuntime } from '../../hooks/useRuntime';
+import { usePaste } from '../../hooks/usePaste';
 import { useAppNavigation } from '../../navigation/routes';
 import { useMenu } from '../Menu';
 import { showToast } from '../Toast';
@@ -19,7 +19,6 @@ interface AddBlockActions {
 
 /** The ways to start a new block in a day, or in Trip Info if `dayId` is `null`. */
 export function useAddBlock(tripId: string, dayId: string | null): AddBlockActions {
-  const { services, crashLog } = useRuntime();
   const navigation = useAppNavigation();
   const showMenu = useMenu();
 
@@ -27,19 +26,13 @@ export function useAddBlock(tripId: string, dayId: string | null): AddBlockActio
     navigation.navigate('BlockEditor', { tripId, mode: 'add', dayId, kind });
   }
 
-  async function pasteBlock(): Promise<void> {
-    try {
-      const content = await services.clipboard.readContent();
-      if (content) {
-        navigation.navigate('BlockEditor', { tripId, mode: 'paste', dayId, content });
-      } else {
-        showToast('Nothing to paste. Copy some text, a link or an image first.');
-      }
-    } catch (error) {
-      showToast("The clipboard couldn't be read");
-      await crashLog.recordError(error);
+  const pasteBlock = usePaste(content => {
+    if (content) {
+      navigation.navigate('BlockEditor', { tripId, mode: 'paste', dayId, content });
+    } else {
+      showToast('Nothing to paste. Copy some text, a link or an image first.');
     }
-  }
+  });
 
   function showAddMenu(): void {
     const kindItems = BLOCK_KINDS.map(kind => ({

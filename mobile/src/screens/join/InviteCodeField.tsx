@@ -12,7 +12,7 @@ import { TextBox } from '../../components/TextBox';
 import { TextButton } from '../../components/TextButton';
 import { showToast } from '../../components/Toast';
 import { INVITE_CODE_LENGTH, normalizeInviteCode, parseInviteCode } from '../../domain/inviteCodes';
-import { useServices } from '../../hooks/useRuntime';
+import { usePaste } from '../../hooks/usePaste';
 import { fonts, spacing } from '../../theme';
 
 interface InviteCodeFieldProps {
@@ -23,20 +23,18 @@ interface InviteCodeFieldProps {
 }
 
 export function InviteCodeField({ text, isConfirmed, onChange }: InviteCodeFieldProps) {
-  const { clipboard } = useServices();
   const [submittedText, setSubmittedText] = useState<string | null>(null);
   const isFinished =
     text === submittedText || normalizeInviteCode(text).length >= INVITE_CODE_LENGTH;
   const error = isFinished && !parseInviteCode(text) ? describeInvalidText(text) : null;
 
-  async function pasteText(): Promise<void> {
-    const content = await clipboard.readContent();
+  const pasteText = usePaste(content => {
     if (content?.type === 'text') {
       onChange(content.text);
     } else {
       showToast('Copy an invite code or link first');
     }
-  }
+  });
 
   function renderAccessory(): ReactNode {
     if (text === '') {

@@ -68,6 +68,15 @@ describe('a code', () => {
     expect(screen.getByLabelText('Invite code')).toHaveDisplayValue(formatInviteCode(invite.code));
   });
 
+  it('is not pasted, with a message, if the clipboard cannot be read', async () => {
+    await openJoin();
+    services.clipboard.readContent.mockRejectedValue(new Error('Pasteboard unavailable'));
+
+    await pressButton('Paste');
+
+    expect(await screen.findByText("The clipboard couldn't be read")).toBeOnTheScreen();
+  });
+
   it.each([
     ['K7QM 4XP0', 'A code has 8 letters and digits, and never 0, O, 1, I or L'],
     ['https://example.com/lisbon', "This link doesn't contain an invite code"],
@@ -184,6 +193,29 @@ describe('a link', () => {
 
     await screen.findByRole('button', { name: 'Trip options' });
     expect(await findTripTitle()).toBeOnTheScreen();
+  });
+
+  describe('opened above a changed form', () => {
+    beforeEach(async () => {
+      const runtime = await renderApp({ services });
+      await act(() => signIn(runtime, 'editor@example.com'));
+      await pressButton('New trip');
+      await typeText('Title', 'Porto');
+      await receiveLink(invite.url);
+      await pressButton('Join');
+    });
+
+    it('returns to the typed text on Keep editing', async () => {
+      await pressButton('Keep editing');
+
+      expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Porto');
+    });
+
+    it('leads to its trip on Discard', async () => {
+      await pressButton('Discard');
+
+      expect(await screen.findByRole('button', { name: 'Trip options' })).toBeOnTheScreen();
+    });
   });
 
   describe('opened while signed out', () => {
