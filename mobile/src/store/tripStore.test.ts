@@ -67,11 +67,12 @@ describe('reading', () => {
 });
 
 describe('writing', () => {
-  it('starts the write within the edit', async () => {
+  it('starts the write without a debounce', async () => {
     const store = await loadLisbon();
     const setItem = jest.spyOn(services.storage, 'setItem');
 
     store.editTrip(TRIP_ID, setTripDetails({ title: 'Porto' }));
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(setItem).toHaveBeenCalledTimes(1);
   });
@@ -81,7 +82,9 @@ describe('writing', () => {
     const setItem = jest.spyOn(services.storage, 'setItem').mockReturnValue(new Promise(() => {}));
 
     store.editTrip(TRIP_ID, setTripDetails({ title: 'Porto' }));
+    await jest.advanceTimersByTimeAsync(0);
     store.editTrip(TRIP_ID, setTripDetails({ title: 'Faro' }));
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(setItem).toHaveBeenCalledTimes(1);
   });

@@ -105,7 +105,7 @@ export class TripStore {
 
   /** Erases a trip from this device, readable or not. */
   removeTrip(tripId: string): void {
-    this.writer.writeTrip(tripId, null);
+    this.writer.removeTrip(tripId);
     this.state.setState(state => {
       const { [tripId]: removedDocument, ...documents } = state.documents;
       const { [tripId]: removedReason, ...unreadableTrips } = state.unreadableTrips;

@@ -5,8 +5,8 @@ import { getTripKey } from './tripStorage';
 const RETRY_DELAY_MS = 5000;
 
 /**
- * Writes trips to storage. A write starts at once; one trip's writes run one at a time, and
- * versions that were superseded meanwhile are skipped. A failed write is retried.
+ * Writes trips to storage. One trip's writes run one at a time, and versions that were superseded
+ * meanwhile are skipped. A failed write is retried.
  */
 export class TripWriter {
   /** The latest unwritten version of each trip; `null` removes the trip. */
@@ -19,8 +19,14 @@ export class TripWriter {
     private readonly onWriteSettled: (tripId: string, isSaved: boolean) => void,
   ) {}
 
-  writeTrip(tripId: string, document: TripDocument | null): void {
+  writeTrip(tripId: string, document: TripDocument): void {
     this.unwrittenVersions.set(tripId, document);
+    // Serializing a large trip takes longer than a frame, so the edit renders first.
+    setTimeout(() => this.startWrite(tripId), 0);
+  }
+
+  removeTrip(tripId: string): void {
+    this.unwrittenVersions.set(tripId, null);
     this.startWrite(tripId);
   }
 

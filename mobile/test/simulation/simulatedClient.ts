@@ -29,6 +29,8 @@ export class SimulatedClient {
 
   /** Launches the app from the device's storage, terminating it first if it is running. */
   async launchApp() {
+    // No timer fires between two events, and an edit's write starts from one.
+    await this.runtime?.tripStore.flushWrites();
     this.terminateApp();
     this.runtime = await loadRuntime(this.services);
     this.stopFunctions = [startRuntime(this.runtime), this.runtime.serverSync.watchTrip(TRIP_ID)];

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildDatedTrip } from '../../../test/datedTrips';
 import { loadTestRuntime } from '../../../test/loadTestRuntime';
@@ -11,6 +11,7 @@ async function addDayWithFullStorage() {
   const { services } = await openTrip(buildDatedTrip());
   const setItem = jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
   await pressButton('Add day');
+  await act(() => jest.advanceTimersByTimeAsync(0));
   return { services, setItem };
 }
 

@@ -102,6 +102,7 @@ describe('concurrent edits', () => {
     const { owner, member } = await shareTwoTexts();
     editText(owner, FIRST.id, 'Winner');
     editText(member, FIRST.id, 'Loser');
+    await member.tripStore.flushWrites();
     const services = { ...member.services, secureStorage: createMemoryStorage() };
     const newPhone = await loadTestRuntime({ services });
     await signIn(newPhone, 'member@example.com');
