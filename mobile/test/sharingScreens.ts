@@ -43,5 +43,5 @@ export function listRequests({ serverTransport }: FakeServices) {
 }
 
 export async function openSettings() {
-  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Settings' }));
 }

@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -11,10 +12,11 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A Pressable with the button role and the app's pressed and disabled looks. */
-export function Touchable({ style, ...props }: TouchableProps) {
+export function Touchable({ role = 'button', style, ...props }: TouchableProps) {
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for a tab, so VoiceOver would read it as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
       {...props}
     />

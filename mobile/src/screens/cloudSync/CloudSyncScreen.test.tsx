@@ -21,7 +21,7 @@ function waitForPasses() {
 async function openSettings({ services, tripStore }: TestRuntime) {
   await tripStore.flushWrites();
   await renderApp({ services });
-  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Settings' }));
   await waitForPasses();
 }
 

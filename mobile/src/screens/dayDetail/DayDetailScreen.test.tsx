@@ -10,7 +10,7 @@ describe('Day Detail', () => {
   it('switches days from the strip', async () => {
     await renderDay(buildTextBlocks('Castle'));
 
-    await fireEventAsync.press(screen.getByRole('tab', { name: /^Day 2/ }));
+    await fireEventAsync.press(screen.getByRole('button', { name: /^Day 2/ }));
 
     expect(screen.getByRole('heading', { name: 'Belém' })).toBeOnTheScreen();
     expect(screen.getByText('Nothing planned')).toBeOnTheScreen();

@@ -13,7 +13,7 @@ const deletedTrip = buildDocument({
 
 async function openSettings(options: TestRuntimeOptions = { documents: [deletedTrip] }) {
   const runtime = await renderApp(options);
-  await fireEventAsync.press(screen.getByRole('tab', { name: 'Settings' }));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Settings' }));
   return runtime;
 }
 
