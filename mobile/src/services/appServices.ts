@@ -2,8 +2,6 @@ import type { ComponentType } from 'react';
 
 import type { DeviceLocale } from '../domain/formatting';
 import type { Geocoder } from '../geocoding/geocoder';
-import type { LocationProvider } from './locationProvider';
-import type { MapViewProps } from './mapView';
 import type { Clipboard } from './clipboard';
 import type { CloudStore } from './cloudStore';
 import type { DateTimePickerProps } from './dateTimePicker';
@@ -12,6 +10,8 @@ import type { ImageFiles } from './imageFiles';
 import type { ImagePicker } from './imagePicker';
 import type { KeyValueStorage, SecureStorage } from './keyValueStorage';
 import type { LinkOpener } from './linkOpener';
+import type { LocationProvider } from './locationProvider';
+import type { MapViewProps } from './mapView';
 import type { NetworkMonitor } from './networkMonitor';
 import type { PdfRenderer } from './pdfRenderer';
 import type { PdfViewProps } from './pdfView';

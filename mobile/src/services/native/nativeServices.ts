@@ -1,11 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import { createOfflineGeocoder } from '../../geocoding/offlineGeocoder';
 import type { AppServices } from '../appServices';
 import { readBuildSettings } from './buildSettings';
-import { createOfflineGeocoder } from '../../geocoding/offlineGeocoder';
-import { locationProvider } from './locationProvider';
-import { createNativeMapView } from './map/NativeMapView';
 import { clipboard } from './clipboard';
 import { getNow } from './clock';
 import { createCloudStore } from './cloudStore';
@@ -16,6 +14,8 @@ import { imageFiles } from './imageFiles';
 import { imagePicker } from './imagePicker';
 import { subscribeToLinks } from './incomingLinks';
 import { linkOpener } from './linkOpener';
+import { locationProvider } from './locationProvider';
+import { createNativeMapView } from './map/NativeMapView';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativePdfView } from './NativePdfView';
 import { createNetworkMonitor } from './networkMonitor';
