@@ -19,10 +19,12 @@ const CLOSE_SWIPE_DISTANCE = 40;
 
 interface SheetProps {
   title?: string;
-  /** Replaces the Close button. */
+  /** Replaces a leading Close button. */
   leading?: ReactNode;
   /** The main action, such as Save. */
   trailing?: ReactNode;
+  /** The end of the header that has the Close button. */
+  closeButtonEdge?: 'leading' | 'trailing';
   /** `content` makes the sheet only as tall as it needs to be. */
   height?: 'full' | 'content';
   /** Stays below the scrolling `children`. */
@@ -37,6 +39,7 @@ export function Sheet({
   title,
   leading,
   trailing,
+  closeButtonEdge = 'leading',
   height = 'full',
   footer,
   scrollRef,
@@ -58,6 +61,9 @@ export function Sheet({
     .activeOffsetY(CLOSE_SWIPE_DISTANCE)
     .runOnJS(true)
     .onStart(() => navigation.goBack());
+  const closeButton = (
+    <IconButton icon={X} label="Close" tone="muted" onPress={navigation.goBack} />
+  );
 
   return (
     <KeyboardAvoidingView behavior="padding" enabled={!isFullHeight} style={styles.container}>
@@ -75,9 +81,7 @@ export function Sheet({
           <View>
             <SheetHandle />
             <View style={styles.header}>
-              {leading ?? (
-                <IconButton icon={X} label="Close" tone="muted" onPress={navigation.goBack} />
-              )}
+              {leading ?? (closeButtonEdge === 'leading' && closeButton)}
               <View style={styles.container}>
                 {title ? (
                   <Text role="heading" variant="heading" numberOfLines={2}>
@@ -86,6 +90,7 @@ export function Sheet({
                 ) : null}
               </View>
               {trailing}
+              {closeButtonEdge === 'trailing' && closeButton}
             </View>
           </View>
         </GestureDetector>

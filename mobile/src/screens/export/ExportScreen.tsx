@@ -1,17 +1,15 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import X from 'lucide-react-native/icons/x';
 import { useMemo, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import type { TripDocument } from '../../domain/tripDocument';
 import { buildOutline } from '../../export/outline';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTripDocument } from '../../hooks/useTripDocument';
-import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { ExportButtons } from './ExportButtons';
 import { EXPORT_FORMATS, type ExportFormat } from './exportFormats';
 import { ExportStatus } from './ExportStatus';
@@ -48,7 +46,6 @@ interface ExportSheetProps {
 
 function ExportSheet({ document, initialDayId }: ExportSheetProps) {
   const { formatter } = useRuntime();
-  const navigation = useAppNavigation();
   const scrollRef = useRef<ScrollView>(null);
   const [dayId, setDayId] = useState(initialDayId);
   const [format, setFormat] = useState<ExportFormat>('pdf');
@@ -73,8 +70,7 @@ function ExportSheet({ document, initialDayId }: ExportSheetProps) {
       title={SHEET_TITLES[format]}
       height="content"
       scrollRef={scrollRef}
-      leading={false}
-      trailing={<IconButton icon={X} label="Close" tone="muted" onPress={navigation.goBack} />}
+      closeButtonEdge="trailing"
       footer={
         <>
           <SegmentedControl

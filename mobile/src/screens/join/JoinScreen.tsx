@@ -1,29 +1,22 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Ticket from 'lucide-react-native/icons/ticket';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
 import { formatInviteCode, parseInviteCode } from '../../domain/inviteCodes';
 import { useIsSignInComplete, useRequireSignIn } from '../../hooks/useAccount';
-import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { InviteMessageCard } from './InviteCards';
 import { InviteCodeField } from './InviteCodeField';
 import { InviteLookup } from './InviteLookup';
 import { useInvitePreview } from './useInvitePreview';
 
 export function JoinScreen({ route }: ScreenProps<'Join'>) {
-  const navigation = useAppNavigation();
   const code = route.params?.code;
   return (
-    <Sheet
-      title="Join a trip"
-      height="content"
-      leading={false}
-      trailing={<IconButton icon={X} label="Close" tone="muted" onPress={navigation.goBack} />}>
+    <Sheet title="Join a trip" height="content" closeButtonEdge="trailing">
       <JoinForm key={code} initialText={code ? formatInviteCode(code) : ''} />
     </Sheet>
   );
