@@ -1,5 +1,4 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useRef, useState } from 'react';
@@ -8,14 +7,13 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { SearchBox } from '../../components/SearchBox';
 import { Text } from '../../components/Text';
-import { TextBox } from '../../components/TextBox';
 import { formatCount } from '../../domain/formatting';
 import { useAppNavigation } from '../../navigation/routes';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { SearchResultCard } from './SearchResultCard';
 import { useSearchResults } from './useSearchResults';
 
@@ -43,24 +41,16 @@ export function SearchScreen() {
       <Screen>
         <View style={styles.header}>
           <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
-          <TextBox
+          <SearchBox
             ref={input}
             aria-label="Search all trips"
             placeholder="Search all trips"
             value={query}
             autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
             autoFocus
-            returnKeyType="search"
             onChangeText={changeQuery}
+            onClear={clearQuery}
             boxStyle={styles.searchBox}
-            leading={<Icon icon={Search} color="textSecondary" size={18} />}
-            trailing={
-              query !== '' && (
-                <IconButton icon={CircleX} label="Clear search" tone="plain" onPress={clearQuery} />
-              )
-            }
           />
         </View>
         <FlatList
@@ -114,12 +104,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  searchBox: {
-    flex: 1,
-    paddingRight: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-  },
+  searchBox: { flex: 1, backgroundColor: colors.surface },
   content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   count: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
 }));

@@ -4,12 +4,12 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Users from 'lucide-react-native/icons/users';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Explanation } from '../../components/Explanation';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { SettingsPage } from './SettingsPage';
@@ -18,27 +18,31 @@ const TOPICS = [
   {
     icon: EyeOff,
     title: 'No tracking',
-    body: 'Daystack has no analytics, no advertising and no advertising IDs.',
+    message: 'Daystack has no analytics, no advertising and no advertising IDs.',
   },
   {
     icon: Smartphone,
     title: 'What stays with you',
-    body: "Private trips stay on this device and in your own iCloud. They are never sent to Daystack's server. Searching trips and places works on the device.",
+    message:
+      "Private trips stay on this device and in your own iCloud. They are never sent to Daystack's server. Searching trips and places works on the device.",
   },
   {
     icon: Users,
     title: 'What a shared trip sends',
-    body: "Signing in sends your email address and name to Daystack's server. A trip that you share is stored there for its members: its days, blocks and images, who edited them and when, and a random ID of the editing device. Deleting your account erases your details and the shared trips that you own.",
+    message:
+      "Signing in sends your email address and name to Daystack's server. A trip that you share is stored there for its members: its days, blocks and images, who edited them and when, and a random ID of the editing device. Deleting your account erases your details and the shared trips that you own.",
   },
   {
     icon: MapIcon,
     title: 'What the map provider sees',
-    body: 'To draw a map, the provider gets your IP address and the area on screen, for private trips too. It never gets your name, your searches or the text of your plans.',
+    message:
+      'To draw a map, the provider gets your IP address and the area on screen, for private trips too. It never gets your name, your searches or the text of your plans.',
   },
   {
     icon: LocateFixed,
     title: 'Only when you ask',
-    body: 'Your location is read when you tap “Use my location”, and the clipboard when you tap “Paste”. Photos lose their location data before they are saved.',
+    message:
+      'Your location is read when you tap “Use my location”, and the clipboard when you tap “Paste”. Photos lose their location data before they are saved.',
   },
 ];
 
@@ -47,18 +51,8 @@ export function PrivacyScreen() {
   return (
     <SettingsPage title="Privacy">
       <RowGroup>
-        {TOPICS.map(({ icon, title, body }) => (
-          <View key={title} style={styles.topic}>
-            <IconTile icon={icon} />
-            <View style={styles.text}>
-              <Text role="heading" variant="bodyStrong">
-                {title}
-              </Text>
-              <Text variant="secondary" color="textSecondary">
-                {body}
-              </Text>
-            </View>
-          </View>
+        {TOPICS.map(topic => (
+          <Explanation key={topic.title} {...topic} style={styles.topic} />
         ))}
       </RowGroup>
       <RowGroup>
@@ -74,6 +68,5 @@ export function PrivacyScreen() {
 }
 
 const styles = StyleSheet.create({
-  topic: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
-  text: { flex: 1, gap: 2 },
+  topic: { padding: spacing.lg },
 });

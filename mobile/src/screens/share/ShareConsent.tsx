@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
-import { IconTile } from '../../components/IconTile';
+import { Explanation } from '../../components/Explanation';
 import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
@@ -54,16 +54,8 @@ export function ShareConsent({ trip }: { trip: Trip }) {
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <ShareHero trip={trip} title="Plan it together" />
         <RowGroup>
-          {TERMS.map(({ icon, title, message }) => (
-            <View key={title} style={styles.term}>
-              <IconTile icon={icon} />
-              <View style={styles.termText}>
-                <Text variant="bodyStrong">{title}</Text>
-                <Text variant="secondary" color="textSecondary">
-                  {message}
-                </Text>
-              </View>
-            </View>
+          {TERMS.map(term => (
+            <Explanation key={term.title} {...term} style={styles.term} />
           ))}
         </RowGroup>
       </ScrollView>
@@ -90,12 +82,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  term: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 14,
-  },
-  termText: { flex: 1, gap: 2 },
+  term: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
   footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

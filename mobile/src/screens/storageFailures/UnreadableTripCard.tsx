@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useConfirm } from '../../components/Dialog';
-import { IconTile } from '../../components/IconTile';
-import { Text } from '../../components/Text';
+import { Explanation } from '../../components/Explanation';
 import { showToast } from '../../components/Toast';
 import type { UnreadableReason } from '../../domain/documentParsing';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -35,7 +34,6 @@ export function UnreadableTripCard({ tripId, reason }: UnreadableTripCardProps) 
   const { tripStore, services, crashLog } = useRuntime();
   const confirm = useConfirm();
   const [isLoading, setIsLoading] = useState(false);
-  const { title, message } = DESCRIPTIONS[reason];
 
   async function reloadTrip(): Promise<void> {
     setIsLoading(true);
@@ -68,17 +66,7 @@ export function UnreadableTripCard({ tripId, reason }: UnreadableTripCardProps) 
 
   return (
     <Card style={styles.card}>
-      <View style={styles.summary}>
-        <IconTile icon={FileExclamationPoint} tone="warning" />
-        <View style={styles.text}>
-          <Text role="heading" variant="bodyStrong">
-            {title}
-          </Text>
-          <Text variant="secondary" color="textSecondary">
-            {message}
-          </Text>
-        </View>
-      </View>
+      <Explanation icon={FileExclamationPoint} tone="warning" {...DESCRIPTIONS[reason]} />
       <View style={styles.actions}>
         <Button
           label="Try again"
@@ -96,8 +84,6 @@ export function UnreadableTripCard({ tripId, reason }: UnreadableTripCardProps) 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg },
-  summary: { flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

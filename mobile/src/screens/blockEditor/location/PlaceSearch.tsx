@@ -1,14 +1,9 @@
-import CircleX from 'lucide-react-native/icons/circle-x';
-import Search from 'lucide-react-native/icons/search';
 import { useCallback, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
-import { TextBox } from '../../../components/TextBox';
+import { SearchBox } from '../../../components/SearchBox';
 import { useAsyncResult } from '../../../hooks/useAsyncResult';
 import { useServices } from '../../../hooks/useRuntime';
-import { radii, spacing } from '../../../theme';
 import { searchLocations } from './searchLocations';
 import { SearchResults } from './SearchResults';
 import type { TripArea } from './tripArea';
@@ -47,34 +42,16 @@ export function PlaceSearch({ tripArea, autoFocus, onChoose }: PlaceSearchProps)
 
   return (
     <>
-      <TextBox
+      <SearchBox
         aria-label="Search for a place"
         placeholder="Search, or paste a maps link"
         autoFocus={autoFocus}
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="search"
         value={text}
         onChangeText={setText}
         onSubmitEditing={chooseFirstResult}
-        leading={<Icon icon={Search} color="textSecondary" size={18} />}
-        trailing={
-          text !== '' && (
-            <IconButton
-              icon={CircleX}
-              label="Clear search"
-              tone="plain"
-              onPress={() => setText('')}
-            />
-          )
-        }
-        boxStyle={styles.box}
+        onClear={() => setText('')}
       />
       {query !== '' && <SearchResults search={search} onChoose={chooseResult} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  box: { paddingLeft: spacing.lg, paddingRight: spacing.xs, borderRadius: radii.pill },
-});
