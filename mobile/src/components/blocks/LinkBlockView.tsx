@@ -1,13 +1,12 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 
 import { getLinkHost } from '../../domain/links';
-import { useServices } from '../../hooks/useRuntime';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { ActionRow } from './ActionRow';
 import type { BlockViewProps } from './blockViewProps';
-import { openInBrowser } from './externalActions';
 
 export function LinkBlockView({ block, onLongPress }: BlockViewProps<'link'>) {
-  const { linkOpener } = useServices();
+  const { openInBrowser } = useExternalApps();
   const { url, title } = block.payload;
   const host = getLinkHost(url);
   return (
@@ -16,7 +15,7 @@ export function LinkBlockView({ block, onLongPress }: BlockViewProps<'link'>) {
       detail={title ? host : url}
       icon={ArrowUpRight}
       accessibilityHint="Opens in the browser"
-      onPress={() => openInBrowser(linkOpener, url)}
+      onPress={() => openInBrowser(url)}
       onLongPress={onLongPress}
     />
   );

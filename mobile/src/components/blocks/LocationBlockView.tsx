@@ -1,13 +1,11 @@
-import Navigation from 'lucide-react-native/icons/navigation';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCoordinates } from '../../domain/geo';
 import { useMapLoadState } from '../../hooks/useMapLoadState';
-import { useOpenInMapsApp } from '../../hooks/useOpenInMapsApp';
 import { useServices } from '../../hooks/useRuntime';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
-import { Button } from '../Button';
 import { MapFailureNotice } from '../MapFailureNotice';
+import { MapsAppButton } from '../MapsAppButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import type { BlockViewProps } from './blockViewProps';
@@ -25,7 +23,6 @@ export function LocationBlockView({
 }: LocationBlockViewProps) {
   const { MapView } = useServices();
   const { hasFailed, reportFailure, retryLoad } = useMapLoadState();
-  const openInMapsApp = useOpenInMapsApp();
   const hasMap = MapView !== null && !hasFailed;
   const { name, address, note } = block.payload;
 
@@ -62,14 +59,7 @@ export function LocationBlockView({
           </Text>
         ) : null}
       </Touchable>
-      {!hasMap && (
-        <Button
-          label="Open in maps app"
-          icon={Navigation}
-          tone="accent"
-          onPress={() => void openInMapsApp(block.payload)}
-        />
-      )}
+      {!hasMap && <MapsAppButton location={block.payload} />}
     </View>
   );
 }

@@ -1,12 +1,11 @@
 import Phone from 'lucide-react-native/icons/phone';
 
-import { useServices } from '../../hooks/useRuntime';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { ActionRow } from './ActionRow';
 import type { BlockViewProps } from './blockViewProps';
-import { callNumber } from './externalActions';
 
 export function PhoneBlockView({ block, onLongPress }: BlockViewProps<'phone'>) {
-  const { linkOpener } = useServices();
+  const { callNumber } = useExternalApps();
   const { number, label } = block.payload;
   return (
     <ActionRow
@@ -14,7 +13,7 @@ export function PhoneBlockView({ block, onLongPress }: BlockViewProps<'phone'>) 
       detail={label ? number : 'Tap to call'}
       icon={Phone}
       accessibilityHint="Calls this number"
-      onPress={() => callNumber(linkOpener, number)}
+      onPress={() => callNumber(number)}
       onLongPress={onLongPress}
     />
   );

@@ -6,18 +6,15 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useCallback } from 'react';
 
 import type { Block } from '../../domain/records';
-import { useOpenInMapsApp } from '../../hooks/useOpenInMapsApp';
-import { useServices } from '../../hooks/useRuntime';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { useAppNavigation } from '../../navigation/routes';
 import type { MenuItem } from '../Menu';
-import { callNumber, openInBrowser } from './externalActions';
 import { useBlockActions } from './useBlockActions';
 
 /** Returns a function that lists the menu items that depend on a block's kind. */
 export function useKindMenuItems(tripId: string): (block: Block) => MenuItem[] {
-  const { linkOpener } = useServices();
+  const { callNumber, openInBrowser, openInMapsApp } = useExternalApps();
   const navigation = useAppNavigation();
-  const openInMapsApp = useOpenInMapsApp();
   const { uncheckItems } = useBlockActions(tripId);
 
   return useCallback(
@@ -44,7 +41,7 @@ export function useKindMenuItems(tripId: string): (block: Block) => MenuItem[] {
             {
               label: 'Open in browser',
               icon: ArrowUpRight,
-              onPress: () => openInBrowser(linkOpener, block.payload.url),
+              onPress: () => openInBrowser(block.payload.url),
             },
           ];
         case 'phone':
@@ -52,7 +49,7 @@ export function useKindMenuItems(tripId: string): (block: Block) => MenuItem[] {
             {
               label: 'Call',
               icon: Phone,
-              onPress: () => callNumber(linkOpener, block.payload.number),
+              onPress: () => callNumber(block.payload.number),
             },
           ];
         case 'image':
@@ -68,6 +65,6 @@ export function useKindMenuItems(tripId: string): (block: Block) => MenuItem[] {
           return [];
       }
     },
-    [linkOpener, navigation, openInMapsApp, tripId, uncheckItems],
+    [callNumber, navigation, openInBrowser, openInMapsApp, tripId, uncheckItems],
   );
 }

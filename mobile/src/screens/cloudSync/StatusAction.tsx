@@ -1,6 +1,6 @@
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/Dialog';
-import { showToast } from '../../components/Toast';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { CloudStatus } from '../../sync/icloud/cloudStatus';
 
@@ -10,14 +10,9 @@ interface StatusActionProps {
 
 /** The button for what the user can do next. */
 export function StatusAction({ status }: StatusActionProps) {
-  const { cloudSync, services } = useRuntime();
+  const { cloudSync } = useRuntime();
+  const { openSystemSettings } = useExternalApps();
   const confirm = useConfirm();
-
-  async function openSettings(): Promise<void> {
-    if (!(await services.linkOpener.openSettings())) {
-      showToast("Settings can't be opened from here");
-    }
-  }
 
   async function confirmAccountChange(): Promise<void> {
     const isConfirmed = await confirm({
@@ -47,7 +42,7 @@ export function StatusAction({ status }: StatusActionProps) {
       return <Button label="Try again" onPress={cloudSync.requestSync} />;
     case 'storageFull':
     case 'signedOut':
-      return <Button label="Open Settings" onPress={openSettings} />;
+      return <Button label="Open Settings" onPress={openSystemSettings} />;
     case 'accountChanged':
       return <Button label="Copy trips to this account" onPress={confirmAccountChange} />;
     case 'offline':

@@ -1,7 +1,7 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 
 import { Notice } from '../../components/Notice';
-import { showToast } from '../../components/Toast';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { useServices } from '../../hooks/useRuntime';
 import type { LocationFailure } from '../../services/locationProvider';
 
@@ -18,17 +18,11 @@ interface LocationFailureNoticeProps {
 }
 
 export function LocationFailureNotice({ failure, onRetry }: LocationFailureNoticeProps) {
-  const { linkOpener, MapView } = useServices();
-
-  async function openSettings() {
-    if (!(await linkOpener.openSettings())) {
-      showToast('Open the Settings app to turn on location');
-    }
-  }
-
+  const { MapView } = useServices();
+  const { openSystemSettings } = useExternalApps();
   const action =
     failure === 'denied' || failure === 'servicesOff'
-      ? { label: 'Settings', onPress: () => void openSettings() }
+      ? { label: 'Settings', onPress: openSystemSettings }
       : { label: 'Try again', onPress: onRetry };
   const alternative = MapView ? 'pick a point on the map' : 'search for a place';
   return (

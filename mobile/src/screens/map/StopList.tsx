@@ -1,12 +1,10 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import Navigation from 'lucide-react-native/icons/navigation';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { MapsAppButton } from '../../components/MapsAppButton';
 import { Notice } from '../../components/Notice';
-import { useOpenInMapsApp } from '../../hooks/useOpenInMapsApp';
 import { spacing } from '../../theme';
 import type { Stop } from './stops';
 import { StopSummary } from './StopSummary';
@@ -14,7 +12,6 @@ import { StopSummary } from './StopSummary';
 /** Takes the map's place in a build that has no tile provider. */
 export function StopList({ stops }: { stops: Stop[] }) {
   const insets = useSafeAreaInsets();
-  const openInMapsApp = useOpenInMapsApp();
   return (
     <FlatList
       data={stops}
@@ -35,12 +32,7 @@ export function StopList({ stops }: { stops: Stop[] }) {
             address={location.address}
             detail={detail}
           />
-          <Button
-            label="Open in maps app"
-            icon={Navigation}
-            tone="accent"
-            onPress={() => void openInMapsApp(location)}
-          />
+          <MapsAppButton location={location} />
         </Card>
       )}
     />

@@ -1,15 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Maximize from 'lucide-react-native/icons/maximize';
-import Navigation from 'lucide-react-native/icons/navigation';
 import { useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { type EdgeInsets, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { MapsAppButton } from '../../components/MapsAppButton';
 import { getViewBounds } from '../../domain/mapGeometry';
-import { useOpenInMapsApp } from '../../hooks/useOpenInMapsApp';
 import { type MapCamera, type MapMarker, PLACE_ZOOM } from '../../services/mapView';
 import { spacing } from '../../theme';
 import { MapScreenLayout } from './MapScreenLayout';
@@ -26,7 +24,6 @@ interface StopMapProps {
 
 export function StopMap({ title, stops }: StopMapProps) {
   const insets = useSafeAreaInsets();
-  const openInMapsApp = useOpenInMapsApp();
   const [camera, setCamera] = useState(() => fitStops(stops, insets));
   const [selectedBlockId, setSelectedBlockId] = useState<string>();
   const selectedStop = stops.find(stop => stop.blockId === selectedBlockId) ?? stops[0];
@@ -74,12 +71,10 @@ export function StopMap({ title, stops }: StopMapProps) {
               onPress={() => selectAdjacentStop(-1)}
             />
           )}
-          <Button
-            label="Open in maps app"
-            icon={Navigation}
-            tone="accent"
+          <MapsAppButton
+            location={location}
             size={hasSeveralStops ? 'medium' : 'large'}
-            onPress={() => void openInMapsApp(location)}
+
             style={styles.openButton}
           />
           {hasSeveralStops && (

@@ -9,9 +9,9 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { Title } from '../../components/Title';
-import { showToast } from '../../components/Toast';
 import { joinMetadata } from '../../domain/formatting';
 import { type DataCredit, PLACE_DATA_CREDITS } from '../../geocoding/credits';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { useServices } from '../../hooks/useRuntime';
 import { radii, spacing } from '../../theme';
 import { DESIGN_CREDITS, MAP_CREDITS } from './credits';
@@ -56,15 +56,9 @@ export function AboutScreen() {
 }
 
 function CreditRow({ credit }: { credit: DataCredit }) {
-  const { linkOpener } = useServices();
+  const { openInBrowser } = useExternalApps();
   const showMenu = useMenu();
   const { name, provides, url, license, licenseUrl } = credit;
-
-  async function openUrl(targetUrl: string): Promise<void> {
-    if (!(await linkOpener.openUrl(targetUrl))) {
-      showToast("This link couldn't be opened");
-    }
-  }
 
   function showLinks(): void {
     showMenu({
@@ -73,8 +67,8 @@ function CreditRow({ credit }: { credit: DataCredit }) {
       subtitle: license,
       sections: [
         [
-          { label: 'Open website', icon: Globe, onPress: () => openUrl(url) },
-          { label: 'Read licence', icon: Scale, onPress: () => openUrl(licenseUrl) },
+          { label: 'Open website', icon: Globe, onPress: () => openInBrowser(url) },
+          { label: 'Read licence', icon: Scale, onPress: () => openInBrowser(licenseUrl) },
         ],
       ],
     });

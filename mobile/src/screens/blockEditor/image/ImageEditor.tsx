@@ -20,6 +20,7 @@ import { Notice } from '../../../components/Notice';
 import { TextField } from '../../../components/TextField';
 import { MAX_LENGTH } from '../../../domain/limits';
 import { payloadSchemas } from '../../../domain/payloads';
+import { useExternalApps } from '../../../hooks/useExternalApps';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { spacing } from '../../../theme';
 import { type BlockEditorProps, BlockFormSheet } from '../BlockFormSheet';
@@ -41,6 +42,7 @@ const SOURCES = [
 
 export function ImageEditor({ params, initialPayload }: BlockEditorProps<'image'>) {
   const { services, imageStore } = useRuntime();
+  const { openSystemSettings } = useExternalApps();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { image: initialPayload ?? null, caption: initialPayload?.caption ?? '' },
@@ -99,7 +101,7 @@ export function ImageEditor({ params, initialPayload }: BlockEditorProps<'image'
           <Notice
             icon={CameraOff}
             message="Camera or photo access is off for Daystack."
-            actions={[{ label: 'Settings', onPress: services.linkOpener.openSettings }]}
+            actions={[{ label: 'Settings', onPress: openSystemSettings }]}
           />
         )}
       </View>
