@@ -6,7 +6,7 @@ import type { AppServices } from '../src/services/appServices';
 import { clipboard } from '../src/services/native/clipboard';
 import { readDeviceLocale } from '../src/services/native/deviceLocale';
 import { subscribeToForeground } from '../src/services/native/foreground';
-import { imageEncoder } from '../src/services/native/imageEncoder';
+import { createImageEncoder } from '../src/services/native/imageEncoder';
 import { serverTransport } from '../src/services/native/serverTransport';
 import { cloudStore } from './cloud/previewCloud';
 import { getDeviceStorage } from './previewDevice';
@@ -45,7 +45,7 @@ export function createPreviewServices(): AppServices {
     serverTransport,
 
     imageFiles,
-    imageEncoder,
+    imageEncoder: createImageEncoder(async uri => URL.revokeObjectURL(uri)),
     imagePicker,
 
     geocoder,

@@ -22,11 +22,6 @@ export const imageFiles: ImageFiles = {
     return Object.fromEntries(files.map(([fileName, bytes]) => [fileName, createImageUri(bytes)]));
   },
 
-  async importFile(fileName, sourceUri) {
-    const response = await fetch(sourceUri);
-    return writeBytes(fileName, await response.arrayBuffer());
-  },
-
   async readBytes(fileName) {
     const bytes = await get<ArrayBuffer>(fileName, database);
     if (!bytes) {

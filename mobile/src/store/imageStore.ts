@@ -36,11 +36,6 @@ export class ImageStore {
     this.addUri(fileName, await this.files.writeBytes(fileName, bytes));
   }
 
-  /** Moves the temporary file at `sourceUri` into the store. */
-  async importFile(fileName: string, sourceUri: string): Promise<void> {
-    this.addUri(fileName, await this.files.importFile(fileName, sourceUri));
-  }
-
   /**
    * Keeps a file that no block refers to, as an editor, an Undo or a download needs.
    *

@@ -1,6 +1,6 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 
-import { imageEncoder } from './imageEncoder';
+import { createImageEncoder } from './imageEncoder';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -11,7 +11,9 @@ function mockImage(width, height) {
   const image = {
     width,
     height,
-    saveAsync: jest.fn().mockResolvedValue({ base64: '/9j/', width, height }),
+    saveAsync: jest
+      .fn()
+      .mockResolvedValue({ uri: 'file:///cache/b.jpg', base64: '/9j/', width, height }),
     release: jest.fn(),
   };
   const context = {
@@ -23,8 +25,11 @@ function mockImage(width, height) {
   return { image, context };
 }
 
-function encodeImage() {
-  return imageEncoder.encodeJpeg('file:///a.jpg', { maxEdgePixels: 2048, quality: 0.8 });
+function encodeImage(deleteFile = jest.fn()) {
+  return createImageEncoder(deleteFile).encodeJpeg('file:///a.jpg', {
+    maxEdgePixels: 2048,
+    quality: 0.8,
+  });
 }
 
 describe('encodeJpeg', () => {
@@ -53,6 +58,15 @@ describe('encodeJpeg', () => {
     await encodeImage();
 
     expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+  });
+
+  it('deletes the copy in the cache directory', async () => {
+    mockImage(600, 400);
+    const deleteFile = jest.fn();
+
+    await encodeImage(deleteFile);
+
+    expect(deleteFile).toHaveBeenCalledWith('file:///cache/b.jpg');
   });
 
   it('releases the bitmap when saving fails', async () => {

@@ -22,11 +22,6 @@ function getImageUri(fileName: string): string {
   return `file://${encodeURI(getImagePath(fileName))}`;
 }
 
-async function moveIntoDirectory(fileName: string, sourcePath: string): Promise<string> {
-  await moveFile(sourcePath, getImagePath(fileName));
-  return getImageUri(fileName);
-}
-
 export const imageFiles: ImageFiles = {
   async listUris() {
     await mkdir(IMAGE_DIRECTORY);
@@ -34,14 +29,12 @@ export const imageFiles: ImageFiles = {
     return Object.fromEntries(fileNames.map(fileName => [fileName, getImageUri(fileName)]));
   },
 
-  // The library strips "file://" from a path but does not decode it.
-  importFile: (fileName, sourceUri) => moveIntoDirectory(fileName, decodeURI(sourceUri)),
-
   async writeBytes(fileName, bytes) {
     // A move is atomic, so an interrupted write never leaves half an image in the directory.
     const temporaryPath = `${TemporaryDirectoryPath}/${fileName}`;
     await writeFile(temporaryPath, fromByteArray(new Uint8Array(bytes)), 'base64');
-    return moveIntoDirectory(fileName, temporaryPath);
+    await moveFile(temporaryPath, getImagePath(fileName));
+    return getImageUri(fileName);
   },
 
   async readBytes(fileName) {

@@ -1,3 +1,4 @@
+import { unlink } from '@dr.pogodin/react-native-fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
@@ -9,7 +10,7 @@ import { getNow } from './clock';
 import { createCloudStore } from './cloudStore';
 import { readDeviceLocale } from './deviceLocale';
 import { subscribeToForeground } from './foreground';
-import { imageEncoder } from './imageEncoder';
+import { createImageEncoder } from './imageEncoder';
 import { imageFiles } from './imageFiles';
 import { imagePicker } from './imagePicker';
 import { subscribeToLinks } from './incomingLinks';
@@ -44,7 +45,7 @@ export function createNativeServices(): AppServices {
     serverTransport,
 
     imageFiles,
-    imageEncoder,
+    imageEncoder: createImageEncoder(uri => unlink(decodeURI(uri))),
     imagePicker,
 
     geocoder: createOfflineGeocoder(),
