@@ -26,6 +26,8 @@ const checkpointSchema = z.object({
   trips: z.record(z.string(), tripCheckpointSchema),
   /** The `deletionUpdatedAt` of each trip that this device purged, by trip ID. */
   purges: z.record(z.string(), timestampSchema),
+  /** The `ownerId` of each formerly private trip that this device held as shared, by trip ID. */
+  ownerIds: z.record(z.string(), z.string()),
 });
 
 /** What this device remembers between sync passes. A pass mutates it as each step completes. */
@@ -41,7 +43,7 @@ export async function loadCheckpoint(storage: KeyValueStorage): Promise<Checkpoi
   const result = parseDocument((await storage.getItem(CHECKPOINT_KEY)) ?? '', checkpointSchema);
   return result.isReadable
     ? result.document
-    : { accountToken: null, lastSyncedAt: null, trips: {}, purges: {} };
+    : { accountToken: null, lastSyncedAt: null, trips: {}, purges: {}, ownerIds: {} };
 }
 
 export function saveCheckpoint(storage: KeyValueStorage, checkpoint: Checkpoint): Promise<void> {

@@ -71,6 +71,7 @@ export class CloudSync {
   /** Remembers to erase `trip` from iCloud, which may be unavailable now. */
   recordPurge(trip: Trip): Promise<void> {
     this.checkpoint.purges[trip.id] = trip.deletionUpdatedAt;
+    delete this.checkpoint.ownerIds[trip.id];
     return this.storeCheckpoint();
   }
 
@@ -121,6 +122,7 @@ export class CloudSync {
 
   private async runPass(): Promise<void> {
     const { network, getNow } = this.dependencies;
+    await this.recordSharedTrips();
     const accountStatus = await this.account.checkAccount();
     if (accountStatus !== 'accepted') {
       this.state.setState({ status: accountStatus, tripStatuses: {}, skippedDocuments: [] });
@@ -136,6 +138,20 @@ export class CloudSync {
     await this.storeCheckpoint();
     if (errors.length > 0) {
       throw errors[0];
+    }
+  }
+
+  /**
+   * A shared trip can leave the device, as in a sign-out, before iCloud has its marker. Without
+   * this record, its document in iCloud would bring it back as a private trip.
+   */
+  private async recordSharedTrips(): Promise<void> {
+    const { trips, ownerIds } = this.checkpoint;
+    for (const { trip } of this.dependencies.tripStore.listDocuments()) {
+      if (trip.ownerId && trip.id in trips && !(trip.id in ownerIds)) {
+        ownerIds[trip.id] = trip.ownerId;
+        await this.storeCheckpoint();
+      }
     }
   }
 

@@ -6,6 +6,7 @@ import {
   createSyncedDevices,
   getDocument,
   listTexts,
+  restartApp,
   runDuringNextRead,
   setCloudConditions,
   syncDevices,
@@ -14,6 +15,7 @@ import { shareWithMember, signIn, type TestRuntime } from '../../../test/sharedT
 import { setTripDeleted } from '../../domain/edits/tripEdits';
 import { listRecordIds } from '../../domain/tripDocument';
 import { purgeTrip } from '../../runtime/cleanup';
+import { keepPrivateCopy, signOut } from '../server/accountActions';
 import { shareTrip } from '../server/tripActions';
 
 const OWNER_EMAIL = 'owner@example.com';
@@ -78,6 +80,57 @@ describe('on the device that shares', () => {
     await syncDevices(phone);
 
     expect(writeText).not.toHaveBeenCalled();
+  });
+});
+
+describe('a shared trip that leaves the device before its marker is set', () => {
+  async function interruptFirstUpload() {
+    const devices = await createSyncedDevices();
+    await startSharing(devices.phone);
+    await syncDevices(devices.phone);
+    return devices;
+  }
+
+  it('does not return as a private trip after a sign-out', async () => {
+    const { phone } = await interruptFirstUpload();
+
+    await signOut(phone);
+    await syncDevices(phone);
+
+    expect(getDocument(phone)).toBeUndefined();
+  });
+
+  it('does not return beside its private copy', async () => {
+    const { phone } = await interruptFirstUpload();
+
+    const copyId = await keepPrivateCopy(phone, TRIP_ID);
+    await syncDevices(phone);
+
+    expect(phone.tripStore.listDocuments().map(({ trip }) => trip.id)).toEqual([copyId]);
+  });
+
+  it('becomes shared on another device, which keeps its records', async () => {
+    const { phone, tablet } = await interruptFirstUpload();
+
+    await signOut(phone);
+    await syncDevices(phone, tablet);
+
+    expect(getDocument(tablet).trip.isShared).toBe(true);
+    expect(listTexts(tablet)).toEqual(['Original']);
+  });
+
+  it('does not return after a restart if it was shared while iCloud was off', async () => {
+    const { phone } = await createSyncedDevices();
+    setCloudConditions(phone, { account: null });
+    await startSharing(phone);
+    await finishUpload(phone);
+    await signOut(phone);
+
+    const restarted = await restartApp(phone);
+    setCloudConditions(restarted, { account: DEFAULT_ACCOUNT });
+    await syncDevices(restarted);
+
+    expect(getDocument(restarted)).toBeUndefined();
   });
 });
 

@@ -13,10 +13,9 @@ import type { TripContext } from './syncContext';
  * Moves this device's part of a trip from iCloud to the server, after the trip was shared on any
  * device. It writes no file.
  */
-export async function handOverTrip(context: TripContext): Promise<TripStatus> {
+export async function handOverTrip(context: TripContext, ownerId: string): Promise<TripStatus> {
   const { tripStore, tripId, checkpoint } = context;
   const { ownDocument } = context.directory;
-  const ownerId = getOwnerId(context);
   if (ownDocument && !checkpoint.documents[ownDocument.path]) {
     await queueEarlierInstall(context, ownDocument, ownerId);
     if (!ownDocument.isDownloaded) {
@@ -32,16 +31,6 @@ export async function handOverTrip(context: TripContext): Promise<TripStatus> {
   }
   await removeFromCloud(context, ownerId);
   return 'upToDate';
-}
-
-function getOwnerId({ tripStore, markers, tripId }: TripContext): string {
-  const marker = markers.getMarker(tripId);
-  const ownerId =
-    marker?.state === 'shared' ? marker.ownerId : tripStore.getDocument(tripId)?.trip.ownerId;
-  if (!ownerId) {
-    throw new Error(`The shared trip with tripId ${tripId} has no ownerId`);
-  }
-  return ownerId;
 }
 
 /** Queues the records that this device wrote before a reinstall, which the server may lack. */

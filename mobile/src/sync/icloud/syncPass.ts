@@ -1,4 +1,3 @@
-import type { Timestamp } from '../../domain/timestamps';
 import type { TripDocument } from '../../domain/tripDocument';
 import type { TripStore } from '../../store/tripStore';
 import { type Checkpoint, createTripCheckpoint } from './checkpoint';
@@ -48,7 +47,7 @@ export async function runSyncPass(
       assertSameAccount: () => account.assertAccepted(),
     };
     try {
-      report.tripStatuses[tripId] = await syncTrip(context, checkpoint.purges[tripId]);
+      report.tripStatuses[tripId] = await syncTrip(context, checkpoint);
     } catch (error) {
       report.tripStatuses[tripId] = 'failed';
       errors.push(error);
@@ -64,12 +63,17 @@ export async function runSyncPass(
 
 async function syncTrip(
   context: TripContext,
-  ownPurge: Timestamp | undefined,
+  { ownerIds, purges }: Checkpoint,
 ): Promise<TripStatus> {
   const { tripStore, tripId, markers, directory } = context;
-  const isShared =
-    tripStore.getDocument(tripId)?.trip.isShared || markers.getMarker(tripId)?.state === 'shared';
-  const status = await (isShared ? handOverTrip(context) : syncPrivateTrip(context, ownPurge));
+  const marker = markers.getMarker(tripId);
+  const ownerId =
+    marker?.state === 'shared'
+      ? marker.ownerId
+      : (tripStore.getDocument(tripId)?.trip.ownerId ?? ownerIds[tripId]);
+  const status = ownerId
+    ? await handOverTrip(context, ownerId)
+    : await syncPrivateTrip(context, purges[tripId]);
 
   const files = [...directory.documents, ...directory.images];
   return combineStatuses([status, ...files.map(getUploadStatus)]);
