@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { TRIP_ID } from '../../../test/builders';
 import { buildDayDocument } from '../../../test/dayBuilders';
 import { pressButton, renderApp, typeText } from '../../../test/render';
+import { failWithTimeout, runDuringRequest } from '../../../test/serverFaults';
 import { shareWithMember } from '../../../test/sharedTrips';
 import { openSettings } from '../../../test/sharingScreens';
 import { addBlock } from '../../domain/edits/blockEdits';
@@ -88,6 +89,23 @@ describe('deleting the account', () => {
     await pressButton('Keep copies and delete');
 
     await screen.findByText('Your account was deleted');
+    expect(runtime.tripStore.listDocuments()).toMatchObject([
+      { trip: { title: 'Lisbon', isShared: false } },
+    ]);
+  });
+
+  it('offers the copies again at sign-out if its response was lost', async () => {
+    runDuringRequest(runtime, /^DELETE \/account/, failWithTimeout);
+    await pressButton('Delete my account and shared data');
+    await pressButton('Keep copies and delete');
+    await screen.findByText(/took too long/);
+    await act(async () => runtime.services.enterForeground());
+    await screen.findByText(/Your sign-in has expired/);
+
+    await pressButton('Sign out');
+    await pressButton('Keep a copy and sign out');
+
+    await screen.findByText('Not signed in');
     expect(runtime.tripStore.listDocuments()).toMatchObject([
       { trip: { title: 'Lisbon', isShared: false } },
     ]);

@@ -1,8 +1,9 @@
 import { type DialogOptions, useDialog } from '../../components/Dialog';
 import { showToast } from '../../components/Toast';
 import { formatCount } from '../../domain/formatting';
+import type { TripDocument } from '../../domain/tripDocument';
 import { useRuntime } from '../../hooks/useRuntime';
-import { keepPrivateCopy, listAccountTrips, signOut } from '../../sync/server/accountActions';
+import { keepPrivateCopy, listUnrecoverableTrips, signOut } from '../../sync/server/accountActions';
 import { countUnsentChanges } from '../../sync/server/sharedTrips';
 
 const CONFIRMATION: DialogOptions<'discard'> = {
@@ -11,10 +12,20 @@ const CONFIRMATION: DialogOptions<'discard'> = {
   choices: [{ label: 'Sign out', value: 'discard' }],
 };
 
-function buildWarning(tripCount: number): DialogOptions<'keepCopies' | 'discard'> {
-  return {
+const EXPIRED_SESSION_TEXT = {
+  title: 'Keep the trips you own?',
+  message:
+    'Your sign-in has expired. If your account was deleted, the trips you own are no longer on the server, and they leave this device when you sign out.',
+};
+
+function buildWarning(documents: TripDocument[]): DialogOptions<'keepCopies' | 'discard'> {
+  const unsentTripCount = documents.filter(document => countUnsentChanges(document) > 0).length;
+  const unsentChangesText = {
     title: "Some changes haven't synced",
-    message: `Your latest changes to ${formatCount(tripCount, 'shared trip')} exist only on this device, and shared trips leave it when you sign out.`,
+    message: `Some or all of ${formatCount(unsentTripCount, 'shared trip')} exists only on this device, and shared trips leave it when you sign out.`,
+  };
+  return {
+    ...(unsentTripCount > 0 ? unsentChangesText : EXPIRED_SESSION_TEXT),
     choices: [
       { label: 'Keep a copy and sign out', value: 'keepCopies' },
       { label: 'Discard and sign out', value: 'discard', tone: 'danger' },
@@ -22,24 +33,20 @@ function buildWarning(tripCount: number): DialogOptions<'keepCopies' | 'discard'
   };
 }
 
-/** Returns a function that signs out after a confirmation, or after a warning about unsent changes. */
+/** Returns a function that signs out after a confirmation, or after an offer of private copies. */
 export function useSignOut(): () => Promise<void> {
   const runtime = useRuntime();
   const showDialog = useDialog();
 
   return async () => {
-    const unsentTrips = listAccountTrips(runtime).filter(
-      document => countUnsentChanges(document) > 0,
-    );
-    const choice = await showDialog(
-      unsentTrips.length > 0 ? buildWarning(unsentTrips.length) : CONFIRMATION,
-    );
+    const documents = listUnrecoverableTrips(runtime);
+    const choice = await showDialog(documents.length > 0 ? buildWarning(documents) : CONFIRMATION);
     if (choice === null) {
       return;
     }
     try {
       if (choice === 'keepCopies') {
-        await Promise.all(unsentTrips.map(({ trip }) => keepPrivateCopy(runtime, trip.id)));
+        await Promise.all(documents.map(({ trip }) => keepPrivateCopy(runtime, trip.id)));
       }
       await signOut(runtime);
     } catch {

@@ -2,7 +2,7 @@ import { eraseAccount } from '../../api/account';
 import type { TripDocument } from '../../domain/tripDocument';
 import type { ImageSync } from './imageSync';
 import type { ServerSync } from './serverSync';
-import { copySharedTrip } from './sharedTrips';
+import { copySharedTrip, countUnsentChanges } from './sharedTrips';
 import type { SyncContext } from './syncContext';
 
 type AccountContext = Pick<SyncContext, 'session' | 'tripStore'>;
@@ -19,6 +19,18 @@ export function listAccountTrips({ session, tripStore }: AccountContext): TripDo
 export function listOwnedTrips(context: AccountContext): TripDocument[] {
   return listAccountTrips(context).filter(
     ({ trip, sync }) => trip.ownerId === sync.accountId && trip.deletedAt === null,
+  );
+}
+
+/**
+ * Lists the trips that signing in again may not bring back whole. An expired session may belong
+ * to a deleted account, whose own trips the server has erased.
+ */
+export function listUnrecoverableTrips(context: AccountContext): TripDocument[] {
+  const isExpired = context.session.state.getState().status === 'expired';
+  const ownedTrips = listOwnedTrips(context);
+  return listAccountTrips(context).filter(
+    document => countUnsentChanges(document) > 0 || (isExpired && ownedTrips.includes(document)),
   );
 }
 
