@@ -71,6 +71,25 @@ describe('setTripDates', () => {
     ]);
   });
 
+  it('keeps the order of the days when the range is shortened twice', () => {
+    const shortened = applyEdit(buildJuneTrip(3, 5, [4, 5]), setTripDates(buildJuneRange(3, 4)));
+
+    const edited = applyEdit(shortened, setTripDates(buildJuneRange(3, 3)));
+
+    expect(summarizeDays(edited)).toEqual([['2027-06-03'], [null, 'Plan 4'], [null, 'Plan 5']]);
+  });
+
+  it('keeps an undated day last when the dates are cleared', () => {
+    const shortened = applyEdit(buildJuneTrip(3, 4, [3, 4]), setTripDates(buildJuneRange(3, 3)));
+
+    const edited = applyEdit(shortened, setTripDates(null));
+
+    expect(summarizeDays(edited)).toEqual([
+      [null, 'Plan 3'],
+      [null, 'Plan 4'],
+    ]);
+  });
+
   it('keeps every day when the dates are cleared', () => {
     const edited = applyEdit(buildJuneTrip(3, 4, [4]), setTripDates(null));
 

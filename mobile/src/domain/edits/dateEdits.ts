@@ -10,7 +10,7 @@ import {
   shiftDate,
 } from '../dates';
 import { assertDayCount } from '../limits';
-import { getNextSortIndex, SORT_INDEX_STEP, sortDays } from '../ordering';
+import { SORT_INDEX_STEP, sortDays } from '../ordering';
 import { type Day, getTripDateRange } from '../records';
 import type { TripDocument } from '../tripDocument';
 import { createDayRecord, createTombstone } from './newRecords';
@@ -55,11 +55,7 @@ export function setTripDates(range: DateRange | null): TripEdit {
     }
     const outsideDays = listDaysOutsideRange(document, range);
     const keptDays = range ? listDaysLosingDate(document, range) : outsideDays;
-    const firstSortIndex = getNextSortIndex(document.days);
-    const undatedDays = keptDays.map((day, index) => ({
-      ...stampDayDate(day, null, context.now),
-      sortIndex: firstSortIndex + index * SORT_INDEX_STEP,
-    }));
+    const undatedDays = clearDayDates(document, keptDays, context.now);
     return {
       trip: stampTripDates(document.trip, range, context.now),
       days: [...undatedDays, ...(range ? fillRange(document, range, context) : [])],
@@ -68,6 +64,15 @@ export function setTripDates(range: DateRange | null): TripEdit {
         .map(day => createTombstone(day, context.now)),
     };
   };
+}
+
+/** Makes `orderedDays` undated. They stay ahead of the days that were undated already. */
+function clearDayDates(document: TripDocument, orderedDays: Day[], now: Date): Day[] {
+  const minSortIndex = Math.min(...document.days.map(day => day.sortIndex));
+  return orderedDays.map((day, index) => ({
+    ...stampDayDate(day, null, now),
+    sortIndex: minSortIndex - (orderedDays.length - index) * SORT_INDEX_STEP,
+  }));
 }
 
 /** Returns a day for each free date of `range`. A trip's first dates go to its undated days. */

@@ -56,6 +56,14 @@ describe('swapDays', () => {
 
     expect(sortDays(edited.days).map(day => day.label)).toEqual(['Sintra', '', 'Alfama']);
   });
+
+  it('exchanges two days that devices added concurrently with one sortIndex', () => {
+    const days = sortDays([buildDay(), buildDay()]);
+
+    const edited = applyEdit(buildDocument({ days }), swapDays(days[0].id, days[1].id));
+
+    expect(sortDays(edited.days).map(day => day.id)).toEqual([days[1].id, days[0].id]);
+  });
 });
 
 describe('deleteDay', () => {

@@ -1,6 +1,6 @@
 import { type CalendarDate, countDaysInRange, isDateInRange, shiftDate } from '../dates';
 import { assertDayCount } from '../limits';
-import { getNextSortIndex, listBlocks } from '../ordering';
+import { getNextSortIndex, listBlocks, sortDays } from '../ordering';
 import { type Day, getTripDateRange, type Trip } from '../records';
 import { getNextTimestamp } from '../timestamps';
 import { findDay, type TripDocument } from '../tripDocument';
@@ -59,15 +59,18 @@ export function setDayDate(dayId: string, date: CalendarDate | null): TripEdit {
 /** Exchanges the positions of two days. Each keeps its label and blocks. */
 export function swapDays(firstDayId: string, secondDayId: string): TripEdit {
   return (document, { now }) => {
-    const firstDay = findDay(document, firstDayId);
-    const secondDay = findDay(document, secondDayId);
-    if (!firstDay || !secondDay) {
+    const [earlierDay, laterDay] = sortDays(
+      document.days.filter(({ id }) => id === firstDayId || id === secondDayId),
+    );
+    if (!earlierDay || !laterDay) {
       return {};
     }
+    // Days that two devices added concurrently have equal indexes.
+    const laterSortIndex = Math.max(laterDay.sortIndex, earlierDay.sortIndex + 1);
     return {
       days: [
-        { ...stampDayDate(firstDay, secondDay.date, now), sortIndex: secondDay.sortIndex },
-        { ...stampDayDate(secondDay, firstDay.date, now), sortIndex: firstDay.sortIndex },
+        { ...stampDayDate(earlierDay, laterDay.date, now), sortIndex: laterSortIndex },
+        { ...stampDayDate(laterDay, earlierDay.date, now), sortIndex: earlierDay.sortIndex },
       ],
     };
   };
