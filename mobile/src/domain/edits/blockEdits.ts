@@ -64,14 +64,22 @@ export function duplicateBlock(blockId: string): TripEdit {
  * it, or else at its former position. `draft` replaces the content of `version`.
  */
 export function restoreBlockAsCopy(version: Block, draft: BlockDraft = version): TripEdit {
+  const content = clearRemotePath(draft);
   return (document, context) => {
     const current = findBlock(document, version.id);
     if (current) {
-      return insertBlockBelow(current, draft)(document, context);
+      return insertBlockBelow(current, content)(document, context);
     }
     const position = { ...version, dayId: getDisplayedDayId(document, version) };
-    return { blocks: [createBlockRecord(draft, position, context)] };
+    return { blocks: [createBlockRecord(content, position, context)] };
   };
+}
+
+/** Makes a local image upload again: the server deletes a file that no block refers to. */
+function clearRemotePath(draft: BlockDraft): BlockDraft {
+  return draft.kind === 'image' && draft.payload.localUri !== null
+    ? { kind: 'image', payload: { ...draft.payload, remotePath: null } }
+    : draft;
 }
 
 function insertBlockBelow(anchor: Block, draft: BlockDraft): TripEdit {

@@ -14,7 +14,12 @@ import {
   runPendingWork,
   syncDevices,
 } from '../../../test/tripEditing';
-import { addBlock, setBlockContent } from '../../domain/edits/blockEdits';
+import {
+  addBlock,
+  deleteBlock,
+  restoreBlockAsCopy,
+  setBlockContent,
+} from '../../domain/edits/blockEdits';
 import { moveBlocks } from '../../domain/edits/blockPositionEdits';
 import { getSyncState } from '../../domain/syncState';
 import { startRuntime } from '../../runtime/appRuntime';
@@ -129,6 +134,20 @@ describe('upload', () => {
 
     const { remotePath } = serverTrip.pullChanges(0).blocks[0].payload;
     expect([...serverTrip.images.keys()]).toEqual([remotePath]);
+  });
+
+  it('is repeated for a restored block whose file the server has deleted', async () => {
+    const { owner, member } = await shareImageBlock();
+    const [version] = getDocument(owner).blocks;
+    owner.tripStore.editTrip(TRIP_ID, deleteBlock(version.id));
+    owner.services.server.trips.tripsById.get(TRIP_ID).images.clear();
+
+    owner.tripStore.editTrip(TRIP_ID, restoreBlockAsCopy(version));
+    await runPendingWork();
+    await syncDevices(member);
+    await member.imageSync.syncImages();
+
+    expect(await readImage(member)).toEqual(PHOTO);
   });
 });
 
