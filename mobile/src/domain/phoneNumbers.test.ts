@@ -21,7 +21,17 @@ describe('buildCallUrl', () => {
     expect(buildCallUrl('+1 (202) 555-0142')).toBe('tel:+12025550142');
   });
 
-  it('drops the trunk prefix after a country code', () => {
-    expect(buildCallUrl('+44 (0)20 7946 0000')).toBe('tel:+442079460000');
+  it.each([
+    ['+44 (0)20 7946 0000', 'tel:+442079460000'],
+    ['+44-(0)20-7946-0000', 'tel:+442079460000'],
+    ['(+44) (0)20 7946 0000', 'tel:+442079460000'],
+    ['+ 44 (0) 20 7946 0000', 'tel:+442079460000'],
+    ['0044 (0)20 7946 0000', 'tel:00442079460000'],
+  ])('drops the trunk prefix after the country code of %s', (number, expectedUrl) => {
+    expect(buildCallUrl(number)).toBe(expectedUrl);
+  });
+
+  it('keeps the trunk prefix of a number without a country code', () => {
+    expect(buildCallUrl('(0)20 7946 0000')).toBe('tel:02079460000');
   });
 });

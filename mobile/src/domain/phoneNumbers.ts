@@ -33,6 +33,6 @@ export function normalizePhoneNumber(text: string): string | null {
 
 export function buildCallUrl(number: string): string {
   // In "+44 (0)20 …" the trunk prefix "(0)" is not dialled after the country code.
-  const dialledNumber = number.replace(/^(\+\d+) ?\(0\)/, '$1');
+  const dialledNumber = number.replace(/^(\(?(?:\+ ?|00)\d+\)?)[ -]*\(0\)/, '$1');
   return `tel:${dialledNumber.replace(/[^\d+]/g, '')}`;
 }
