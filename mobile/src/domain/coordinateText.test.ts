@@ -34,6 +34,7 @@ describe('parseCoordinateText', () => {
 
   it.each([
     ['-16.8, 179.9', { lat: -16.8, lng: 179.9 }],
+    ['48.85, 2.35', { lat: 48.85, lng: 2.35 }],
     ['48.858 2.294', { lat: 48.858, lng: 2.294 }],
     ['51.47790, 0.00000', { lat: 51.4779, lng: 0 }],
     [`0°30'S 78°30'W`, { lat: -0.5, lng: -78.5 }],
@@ -45,10 +46,7 @@ describe('parseCoordinateText', () => {
     ['a phone number', '+351 21 362 0034'],
     ['a phone number with dots', '01.42.68.53.00'],
     ['a price', '12,50'],
-    ['two prices', '12.50, 13.99'],
-    ['prices in thousands', '1,200 1,500'],
     ['a time range', '10.30-11.45'],
-    ['an unevenly spaced time range', '10.30 -11.45'],
     ['a date', '03.06.2027'],
     ['two integers', '12, 14'],
     ['a latitude above 90', '91.1234, 8.1234'],

@@ -27,16 +27,13 @@ const PRICE_OR_TIME_PAIR_PATTERN = new RegExp(
 
 /**
  * Parses a latitude and longitude in decimal degrees (with a decimal point or comma) or in degrees,
- * minutes and seconds. Returns `null` if `text` is anything else, or could be prices or times.
+ * minutes and seconds. Returns `null` if `text` is anything else.
  */
 export function parseCoordinateText(text: string): GeoPoint | null {
   if (text.length > MAX_TEXT_LENGTH) {
     return null;
   }
   const notation = normalizeNotation(text);
-  if (PRICE_OR_TIME_PAIR_PATTERN.test(notation)) {
-    return null;
-  }
   for (const pattern of [DECIMAL_PAIR_PATTERN, ...EXPLICIT_PAIR_PATTERNS]) {
     const [, firstAngle, secondAngle] = pattern.exec(notation) ?? [];
     if (firstAngle && secondAngle) {
@@ -46,6 +43,11 @@ export function parseCoordinateText(text: string): GeoPoint | null {
     }
   }
   return null;
+}
+
+/** Whether the coordinates in `text` also read as two prices or two times. */
+export function isPriceOrTimePair(text: string): boolean {
+  return PRICE_OR_TIME_PAIR_PATTERN.test(normalizeNotation(text));
 }
 
 /** Returns `null` if `lat` or `lng` is out of range, or for 0, 0, which means "no location". */

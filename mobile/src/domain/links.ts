@@ -2,7 +2,7 @@ import { INVISIBLE_CHARACTERS } from './text';
 
 // A colon that is followed by a port number, as in "example.com:8080", does not end a scheme.
 const SCHEME = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))/i;
-const WEB_URL = /^(https?):\/\/([^/?#]+)(.*)$/i;
+const WEB_URL = /^(https?):\/\/([^/?#]+)([/?#].*)?$/i;
 const HOST_LABEL = String.raw`[\w\u00A1-\uFFFF-]+`;
 const PORT = String.raw`(?::\d{1,5})?`;
 const AUTHORITY = new RegExp(

@@ -1,3 +1,4 @@
+import { isPriceOrTimePair } from '../coordinateText';
 import { MAX_LENGTH } from '../limits';
 import { normalizeLinkUrl } from '../links';
 import { parseLocationText } from '../locationText';
@@ -13,7 +14,7 @@ const CERTAIN_URL_PATTERNS = [
 
 /** "Tickets: https://…" or a title line above a link, but not a sentence that ends in one. */
 const LABEL_BEFORE_URL = /^(.*\S)\s+(\S*[^\s.,;:!?])$/;
-const LABEL_BEFORE_COORDINATES = /^(.*?\S)(?::\s|\s*\n)\s*(.+)$/;
+const LABEL_BEFORE_COORDINATES = /^(.*?\S)(?::\s|[^\S\n]*\n)\s*(\S.*)$/;
 
 /** Parses `text` that is, as a whole, a point on the map or a web address. */
 export function parseLinkOrLocation(text: string, label: string | null = null): BlockDraft | null {
@@ -21,7 +22,7 @@ export function parseLinkOrLocation(text: string, label: string | null = null): 
     return null;
   }
   const location = parseLocationText(text);
-  if (location?.type === 'point') {
+  if (location?.type === 'point' && !isPriceOrTimePair(text)) {
     const { lat, lng } = location;
     const name = location.name ?? label ?? '';
     const note = label === name ? null : label;
