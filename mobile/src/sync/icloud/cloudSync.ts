@@ -70,8 +70,9 @@ export class CloudSync {
 
   /** Remembers to erase `trip` from iCloud, which may be unavailable now. */
   recordPurge(trip: Trip): Promise<void> {
+    const { [trip.id]: purgedOwnerId, ...ownerIds } = this.checkpoint.ownerIds;
+    this.checkpoint.ownerIds = ownerIds;
     this.checkpoint.purges[trip.id] = trip.deletionUpdatedAt;
-    delete this.checkpoint.ownerIds[trip.id];
     return this.storeCheckpoint();
   }
 
@@ -146,10 +147,10 @@ export class CloudSync {
    * this record, its document in iCloud would bring it back as a private trip.
    */
   private async recordSharedTrips(): Promise<void> {
-    const { trips, ownerIds } = this.checkpoint;
+    const { checkpoint } = this;
     for (const { trip } of this.dependencies.tripStore.listDocuments()) {
-      if (trip.ownerId && trip.id in trips && !(trip.id in ownerIds)) {
-        ownerIds[trip.id] = trip.ownerId;
+      if (trip.ownerId && trip.id in checkpoint.trips && !(trip.id in checkpoint.ownerIds)) {
+        checkpoint.ownerIds[trip.id] = trip.ownerId;
         await this.storeCheckpoint();
       }
     }
