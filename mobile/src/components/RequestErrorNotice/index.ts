@@ -1,1 +1,1 @@
-export { RequestErrorNotice, showRequestError } from './RequestErrorNotice';
+export * from './RequestErrorNotice';

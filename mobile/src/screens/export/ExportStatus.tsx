@@ -12,8 +12,8 @@ import { getPaperSize } from '../../export/pdf/pageLayout';
 import { findPrintImages } from '../../export/pdf/printImages';
 import { useRuntime } from '../../hooks/useRuntime';
 import { MIN_TOUCH_SIZE } from '../../theme';
+import { ExportFailureNotice } from './ExportFailureNotice';
 import type { ExportFormat } from './exportFormats';
-import { FailureNotice } from './FailureNotice';
 import { PdfProgressRow } from './PdfProgressRow';
 import type { Exporter } from './useExport';
 
@@ -29,7 +29,7 @@ export function ExportStatus({ format, outline, exporter }: ExportStatusProps) {
     return <PdfProgressRow progress={exporter.pdfProgress} onCancel={exporter.resetExport} />;
   }
   if (exporter.failure) {
-    return <FailureNotice {...exporter.failure} />;
+    return <ExportFailureNotice {...exporter.failure} />;
   }
   switch (format) {
     case 'pdf':

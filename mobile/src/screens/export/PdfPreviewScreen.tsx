@@ -13,7 +13,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
 import type { SharedFile } from '../../services/shareSheet';
 import { spacing, useTheme } from '../../theme';
-import { FailureNotice } from './FailureNotice';
+import { ExportFailureNotice } from './ExportFailureNotice';
 import { useShareSheet } from './useShareSheet';
 
 export function PdfPreviewScreen({ route }: ScreenProps<'PdfPreview'>) {
@@ -67,7 +67,7 @@ function ShareFooter({ file }: { file: SharedFile }) {
   const { isSharing, failure, openShareSheet } = useShareSheet();
   return (
     <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
-      {failure && <FailureNotice {...failure} />}
+      {failure && <ExportFailureNotice {...failure} />}
       <Button
         label="Export"
         icon={Share}

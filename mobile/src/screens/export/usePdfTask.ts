@@ -6,7 +6,7 @@ import { createPdf, type PdfProgress } from '../../export/pdf/createPdf';
 import { useRuntime } from '../../hooks/useRuntime';
 import { PdfTimeoutError, PdfWriteError } from '../../services/pdfRenderer';
 import type { SharedFile } from '../../services/shareSheet';
-import type { ExportFailure } from './FailureNotice';
+import type { ExportFailure } from './ExportFailureNotice';
 
 /** Creates the PDF of `outline`. Leaving the screen cancels the task. */
 export function usePdfTask(outline: Outline) {

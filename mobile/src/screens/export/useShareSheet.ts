@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import type { ShareSheet } from '../../services/shareSheet';
-import type { ExportFailure } from './FailureNotice';
+import type { ExportFailure } from './ExportFailureNotice';
 
 /** Tracks whether the share sheet is open, and whether it failed to open. */
 export function useShareSheet() {

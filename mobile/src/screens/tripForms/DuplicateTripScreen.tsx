@@ -77,7 +77,7 @@ export function DuplicateTripScreen({ route }: ScreenProps<'DuplicateTrip'>) {
         label="Title"
         lengthLimit={MAX_LENGTH.tripTitle}
         autoComplete="off"
-        returnKeyType="done"
+        enterKeyHint="done"
         autoFocus
       />
       <DateField

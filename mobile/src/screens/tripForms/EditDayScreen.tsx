@@ -88,7 +88,7 @@ export function EditDayScreen({ route }: ScreenProps<'EditDay'>) {
         placeholder="Old town, beach day…"
         lengthLimit={MAX_LENGTH.dayLabel}
         autoComplete="off"
-        returnKeyType="done"
+        enterKeyHint="done"
         autoFocus={field === 'label'}
         onSubmitEditing={submitForm}
       />

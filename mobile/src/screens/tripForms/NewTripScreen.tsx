@@ -48,7 +48,7 @@ export function NewTripScreen() {
         placeholder="Where are you going?"
         lengthLimit={MAX_LENGTH.tripTitle}
         autoComplete="off"
-        returnKeyType="done"
+        enterKeyHint="done"
         autoFocus
       />
       <DateRangeField

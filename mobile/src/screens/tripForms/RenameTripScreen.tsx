@@ -33,7 +33,7 @@ export function RenameTripScreen({ route }: ScreenProps<'RenameTrip'>) {
         label="Title"
         lengthLimit={MAX_LENGTH.tripTitle}
         autoComplete="off"
-        returnKeyType="done"
+        enterKeyHint="done"
         autoFocus
         onSubmitEditing={submitForm}
       />

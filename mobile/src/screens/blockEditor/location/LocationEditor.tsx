@@ -87,7 +87,7 @@ export function LocationEditor({ params, initialPayload }: BlockEditorProps<'loc
         lengthLimit={MAX_LENGTH.locationName}
         autoCapitalize="words"
         autoComplete="off"
-        returnKeyType="next"
+        enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('address')}
       />
@@ -98,7 +98,7 @@ export function LocationEditor({ params, initialPayload }: BlockEditorProps<'loc
         lengthLimit={MAX_LENGTH.locationAddress}
         autoCapitalize="words"
         autoComplete="street-address"
-        returnKeyType="next"
+        enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('note')}
       />

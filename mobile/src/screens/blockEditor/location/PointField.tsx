@@ -74,7 +74,7 @@ export function PointField({ form: { control }, onPickPoint }: PointFieldProps) 
                 keyboardType="numbers-and-punctuation"
                 autoComplete="off"
                 autoCorrect={false}
-                returnKeyType="done"
+                enterKeyHint="done"
               />
             </View>
           ))}
