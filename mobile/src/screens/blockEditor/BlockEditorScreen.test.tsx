@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { PanGestureHandler, State } from 'react-native-gesture-handler';
 
-import { buildTrip, NOW } from '../../../test/builders';
-import { buildTextBlocks } from '../../../test/dayBuilders';
+import { buildTrip, NOW, TRIP_ID } from '../../../test/builders';
+import { buildTextBlocks, FIRST_DAY_ID } from '../../../test/dayBuilders';
 import { pressButton, typeText } from '../../../test/render';
 import { finishAnimations, renderDay } from '../../../test/renderDay';
 import { createTombstone } from '../../domain/edits/newRecords';
@@ -190,5 +190,42 @@ describe('an open editor', () => {
 
     await waitFor(() => expect(screen.getByRole('button', { name: 'Add text' })).toBeOnTheScreen());
     expect(listStoredBlocks()).toHaveLength(1);
+  });
+});
+
+describe('the editor of a new block', () => {
+  const tombstones = [{ id: FIRST_DAY_ID, deletedAt: NOW, versionVector: {} }];
+
+  async function typeNewBlock() {
+    const runtime = await openEditor('text');
+    await typeText('Note', 'Castle at nine');
+    return runtime;
+  }
+
+  it('says that its day was deleted', async () => {
+    const { receiveChanges } = await typeNewBlock();
+
+    await receiveChanges({ tombstones });
+
+    expect(screen.getByText(/will be saved to Trip Info/)).toBeOnTheScreen();
+  });
+
+  it('saves to Trip Info once its day is deleted', async () => {
+    const { listStoredBlocks, receiveChanges } = await typeNewBlock();
+    await receiveChanges({ tombstones });
+
+    await pressButton('Save');
+
+    expect(listStoredBlocks(null)).toMatchObject([{ payload: { body: 'Castle at nine' } }]);
+  });
+
+  it('keeps the typed text once its trip has left the device', async () => {
+    const { tripStore } = await typeNewBlock();
+    await act(async () => tripStore.removeTrip(TRIP_ID));
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/Copy any text that you want to keep/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Castle at nine');
   });
 });

@@ -12,6 +12,7 @@ import { findBlock } from '../../domain/tripDocument';
 import { useTripEditor } from '../../hooks/useTripEditor';
 import { useTripSelector } from '../../hooks/useTripSelector';
 import { type BlockEditorParams, useAppNavigation } from '../../navigation/routes';
+import { MissingParentNotice } from './MissingParentNotice';
 
 export interface BlockEditorProps<Kind extends BlockKind> {
   params: BlockEditorParams;
@@ -67,6 +68,7 @@ export function BlockFormSheet<Input extends FieldValues, Output>({
       saveLabel={isDeleted ? 'Restore' : 'Save'}
       isSaving={isBusy}
       onSave={submitForm}>
+      <MissingParentNotice params={params} />
       {isDeleted && (
         <Notice
           icon={Trash}
