@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radii = { tile: 12, input: 16, card: 22, sheet: 30, pill: 999 } as const;
 
@@ -29,7 +29,6 @@ export const typography = {
   heading: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 26, letterSpacing: -0.4 },
   section: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
-  bodyMedium: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22 },
   secondary: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19 },
   secondaryStrong: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 19 },
