@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppProviders } from '../src/AppProviders';
 import { AppShell } from '../src/AppShell';
 import { RuntimeContext } from '../src/hooks/useRuntime';
+import { NOW } from './builders';
 import { loadTestRuntime, type TestRuntimeOptions } from './loadTestRuntime';
 
 export const PHONE_METRICS = {
@@ -18,7 +19,7 @@ const Stack = createStackNavigator();
 
 async function renderWithRuntime(element: ReactElement, options?: TestRuntimeOptions) {
   // Transitions and toasts run on timers, which `findBy…` and `waitFor` then advance.
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: new Date(NOW) });
   const runtime = await loadTestRuntime(options);
   await renderAsync(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
@@ -55,4 +56,8 @@ export async function pressButton(name: string | RegExp) {
 
 export async function typeText(label: string | RegExp, text: string) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function selectOption(name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole('radio', { name }));
 }

@@ -1,4 +1,3 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { TEST_SIGN_IN_CODE } from '../dev/memoryServer';
@@ -40,8 +39,4 @@ export function timeOutNextRequest({ serverTransport }: FakeServices) {
 
 export function listRequests({ serverTransport }: FakeServices) {
   return serverTransport.httpAdapter.mock.calls.map(([{ method, url }]) => `${method} ${url}`);
-}
-
-export async function openSettings() {
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Settings' }));
 }

@@ -5,7 +5,6 @@ import { buildDayDocument } from '../../../test/dayBuilders';
 import { pressButton, renderApp, typeText } from '../../../test/render';
 import { failWithTimeout, runDuringRequest } from '../../../test/serverFaults';
 import { shareWithMember } from '../../../test/sharedTrips';
-import { openSettings } from '../../../test/sharingScreens';
 import { addBlock } from '../../domain/edits/blockEdits';
 
 let runtime;
@@ -15,7 +14,7 @@ beforeEach(async () => {
   const devices = await shareWithMember(buildDayDocument());
   member = devices.member;
   runtime = await renderApp({ services: devices.owner.services });
-  await openSettings();
+  await pressButton('Settings');
 });
 
 function disconnectNetwork() {

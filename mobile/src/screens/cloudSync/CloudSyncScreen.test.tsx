@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { CloudConditions } from '../../../dev/cloud/memoryCloudStore';
 import { TRIP_ID } from '../../../test/builders';
@@ -21,7 +21,7 @@ function waitForPasses() {
 async function openSettings({ services, tripStore }: TestRuntime) {
   await tripStore.flushWrites();
   await renderApp({ services });
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Settings' }));
+  await pressButton('Settings');
   await waitForPasses();
 }
 

@@ -1,7 +1,7 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildBlock, buildDay, buildDocument, TRIP_ID } from '../../../test/builders';
-import { pressButton, renderApp, renderComponent } from '../../../test/render';
+import { pressButton, renderApp, renderComponent, selectOption } from '../../../test/render';
 import { PdfTimeoutError, PdfWriteError } from '../../services/pdfRenderer';
 import { ExportScreen } from './ExportScreen';
 
@@ -23,10 +23,6 @@ async function openSheetFromTripDetail() {
   await pressButton(/Lisbon/);
   await pressButton('Export PDF');
   return services;
-}
-
-function selectOption(name) {
-  return fireEventAsync.press(screen.getByRole('radio', { name }));
 }
 
 /** Keeps the next render pending, and returns a function that finishes it. */

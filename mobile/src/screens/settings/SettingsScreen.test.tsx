@@ -1,8 +1,8 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildDocument, CREATED_AT, TRIP_ID } from '../../../test/builders';
 import { loadTestRuntime, type TestRuntimeOptions } from '../../../test/loadTestRuntime';
-import { pressButton, renderApp } from '../../../test/render';
+import { pressButton, renderApp, selectOption } from '../../../test/render';
 import { shareWithMember } from '../../../test/sharedTrips';
 import { setTripDeleted } from '../../domain/edits/tripEdits';
 
@@ -13,7 +13,7 @@ const deletedTrip = buildDocument({
 
 async function openSettings(options: TestRuntimeOptions = { documents: [deletedTrip] }) {
   const runtime = await renderApp(options);
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Settings' }));
+  await pressButton('Settings');
   return runtime;
 }
 
@@ -27,7 +27,7 @@ describe('Appearance', () => {
   it('persists across a restart', async () => {
     const { services } = await openSettings();
 
-    await fireEventAsync.press(screen.getByRole('radio', { name: 'Dark' }));
+    await selectOption('Dark');
 
     const { preferenceStore } = await loadTestRuntime({ services });
     expect(preferenceStore.getState().appearance).toBe('dark');
@@ -62,6 +62,7 @@ describe('Recently deleted', () => {
   it('keeps a shared trip and says why when the server is unreachable', async () => {
     const { owner } = await shareWithMember(buildDocument());
     owner.tripStore.editTrip(TRIP_ID, setTripDeleted(true));
+    await owner.tripStore.flushWrites();
     owner.services.network.setConnected(false);
     await openSettings({ services: owner.services });
     await pressButton(/Recently deleted/);

@@ -8,7 +8,6 @@ import { pressButton, renderApp, typeText } from '../../../test/render';
 import { signIn } from '../../../test/sharedTrips';
 import {
   listRequests,
-  openSettings,
   submitCodeAndName,
   submitEmail,
   timeOutNextRequest,
@@ -17,7 +16,7 @@ import {
 async function openSignIn(services = createFakeServices()) {
   services.getNow = () => new Date();
   const runtime = await renderApp({ services });
-  await openSettings();
+  await pressButton('Settings');
   await pressButton('Sign in');
   return runtime;
 }

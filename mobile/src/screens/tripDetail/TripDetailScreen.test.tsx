@@ -1,8 +1,8 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildBlock, NOW } from '../../../test/builders';
 import { buildDatedTrip } from '../../../test/datedTrips';
-import { pressButton, renderApp, typeText } from '../../../test/render';
+import { pressButton, renderApp, selectOption, typeText } from '../../../test/render';
 import { shareWithMember } from '../../../test/sharedTrips';
 import {
   createServicesAt,
@@ -107,7 +107,7 @@ describe('the trip menu', () => {
     const { tripStore } = await openTrip(buildDatedTrip());
     await selectTripAction('Change cover');
 
-    await fireEventAsync.press(screen.getByRole('radio', { name: 'Castle' }));
+    await selectOption('Castle');
 
     expect(tripStore.listDocuments()[0].trip.coverEmoji).toBe('🏰');
   });

@@ -1,8 +1,8 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBlock, buildChecklistItem } from '../../../test/builders';
 import { buildDatedTrip } from '../../../test/datedTrips';
-import { pressButton, typeText } from '../../../test/render';
+import { pressButton, selectOption, typeText } from '../../../test/render';
 import { openTrip, selectTripAction } from '../../../test/tripScreens';
 
 async function openForm(document = buildDatedTrip()) {
@@ -27,7 +27,7 @@ describe('Duplicate trip', () => {
     const items = [buildChecklistItem({ done: true })];
     const tripInfoBlocks = [buildBlock('checklist', { payload: { items } })];
     const { tripStore } = await openForm(buildDatedTrip({ tripInfoBlocks }));
-    await fireEventAsync.press(screen.getByRole('radio', { name: 'Uncheck all' }));
+    await selectOption('Uncheck all');
 
     await pressButton('Save');
 

@@ -1,6 +1,6 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderApp, typeText } from '../../../test/render';
+import { pressButton, renderApp, selectOption, typeText } from '../../../test/render';
 import { listDayRows, pickDates } from '../../../test/tripScreens';
 
 async function openForm(title = 'Lisbon') {
@@ -26,7 +26,7 @@ describe('New trip', () => {
 
   it('saves the chosen cover', async () => {
     const { tripStore } = await openForm();
-    await fireEventAsync.press(screen.getByRole('radio', { name: 'Tram' }));
+    await selectOption('Tram');
 
     await pressButton('Save');
 
