@@ -8,3 +8,4 @@ import './layoutOnMove';
 import './listBatching';
 import './longPressClick';
 import './measureLayout';
+import './navigatorPage';

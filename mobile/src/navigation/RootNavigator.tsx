@@ -8,13 +8,13 @@ import { ExportScreen } from '../screens/export/ExportScreen';
 import { PdfPreviewScreen } from '../screens/export/PdfPreviewScreen';
 import { ImageViewerScreen } from '../screens/imageViewer/ImageViewerScreen';
 import { JoinScreen } from '../screens/join/JoinScreen';
+import { MapPickerScreen } from '../screens/map/MapPickerScreen';
+import { MapViewerScreen } from '../screens/map/MapViewerScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { ChangeCoverScreen } from '../screens/tripForms/ChangeCoverScreen';
 import { DuplicateTripScreen } from '../screens/tripForms/DuplicateTripScreen';
 import { EditDatesScreen } from '../screens/tripForms/EditDatesScreen';
 import { EditDayScreen } from '../screens/tripForms/EditDayScreen';
-import { MapPickerScreen } from '../screens/map/MapPickerScreen';
-import { MapViewerScreen } from '../screens/map/MapViewerScreen';
 import { NewTripScreen } from '../screens/tripForms/NewTripScreen';
 import { RenameTripScreen } from '../screens/tripForms/RenameTripScreen';
 import { useTheme } from '../theme';
@@ -32,8 +32,8 @@ export function RootNavigator() {
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Main" component={MainNavigator} />
         <Stack.Group screenOptions={sheetOptions}>
           <Stack.Screen name="NewTrip" component={NewTripScreen} />
