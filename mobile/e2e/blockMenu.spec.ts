@@ -1,5 +1,5 @@
 import { buildDayBagChecklist, buildTextBlocks } from '../test/dayBuilders';
-import { getButton, pressButton } from './support/app';
+import { getButton, openTab, pressButton } from './support/app';
 import { getBlockCards, launchDay, selectBlockAction } from './support/blocks';
 import { expect, test } from './support/fixtures';
 import { longPressElement } from './support/gestures';
@@ -48,7 +48,7 @@ test('Move to… appends a block to another day', async ({ page }) => {
   await pressButton(page, /^Belém/);
 
   await expect(getBlockCards(page)).toHaveText([/Castle/]);
-  await page.getByRole('tab', { name: 'Day 2' }).click();
+  await openTab(page, 'Day 2');
   await expect(getBlockCards(page)).toHaveText([/Pastries/]);
 });
 

@@ -1,5 +1,3 @@
-import sharp from 'sharp';
-
 import { buildBlock, buildChecklistItem, buildDay, buildDocument } from '../test/builders';
 import { buildOneDayDocument } from '../test/outlineBuilders';
 import { parseCalendarEvents } from '../test/parseCalendar';
@@ -13,13 +11,8 @@ import {
   selectExportOption,
 } from './support/export';
 import { expect, test } from './support/fixtures';
+import { createJpeg } from './support/images';
 import { openDay, openTrip } from './support/trips';
-
-function createJpeg(width: number, height: number) {
-  return sharp({ create: { width, height, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
-}
 
 /** "Line 1", "Line 2" … */
 function listNumberedTexts(prefix: string, count: number) {

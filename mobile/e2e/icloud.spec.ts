@@ -1,20 +1,18 @@
-import sharp from 'sharp';
-
 import { buildDocument } from '../test/builders';
-import { launchApp } from './support/app';
+import { launchApp, openTab } from './support/app';
 import { addImageBlock, addTextBlock, getBlockCards, openFirstDay } from './support/blocks';
 import { expect, test } from './support/fixtures';
+import { createJpeg } from './support/images';
 import { createTrip, openDay } from './support/trips';
 
 test('a private trip with an image reaches a second device, and an edit comes back', async ({
   page,
   context,
 }) => {
-  const photo = sharp({ create: { width: 600, height: 400, channels: 3, background: 'teal' } });
   await launchApp(page);
   await createTrip(page, 'Lisbon', '2027-06-03', '2027-06-05');
   await openDay(page, 'Day 1');
-  await addImageBlock(page, await photo.jpeg().toBuffer(), 'Tram 28');
+  await addImageBlock(page, await createJpeg(600, 400), 'Tram 28');
 
   const secondDevice = await context.newPage();
   await secondDevice.goto('/?device=2');
@@ -33,14 +31,14 @@ test('a second device that is signed out of iCloud does not get the trip', async
   context,
 }) => {
   await launchApp(page, [buildDocument()]);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await expect(page.getByText('Up to date')).toBeVisible();
 
   const secondDevice = await context.newPage();
   await secondDevice.goto('/?device=2&icloud=signedOut');
-  await secondDevice.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(secondDevice, 'Settings');
   await expect(secondDevice.getByText('Your trips stay on this device')).toBeVisible();
-  await secondDevice.getByRole('tab', { name: 'Trips' }).click();
+  await openTab(secondDevice, 'Trips');
 
   await expect(secondDevice.getByRole('heading', { name: 'No trips yet' })).toBeVisible();
 });

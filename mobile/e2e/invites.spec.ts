@@ -1,4 +1,4 @@
-import { fillField, getButton, launchApp, pressButton } from './support/app';
+import { fillField, getButton, launchApp, openTab, pressButton } from './support/app';
 import { expect, test } from './support/fixtures';
 import {
   createEmail,
@@ -77,7 +77,7 @@ test('the link that the owner sends opens Join in a running app', async ({ conte
 
 test('a wrong sign-in code is refused', async ({ page }) => {
   await launchApp(page);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await pressButton(page, 'Sign in');
   await submitEmail(page, createEmail('Owner'));
 

@@ -1,4 +1,4 @@
-import { getButton, pressButton } from './support/app';
+import { getButton, openTab, pressButton } from './support/app';
 import { addTextBlock, getBlockCards, openFirstDay } from './support/blocks';
 import { expect, test } from './support/fixtures';
 import { getVisibleText, shareBetween } from './support/sharing';
@@ -27,10 +27,6 @@ async function expectEditorToLoseTrip() {
     getVisibleText(editor, /“Lisbon” was deleted, or is no longer shared/),
   ).toBeVisible();
   await expect(getButton(editor, /Lisbon/)).toBeHidden();
-}
-
-function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
 }
 
 test('a removed member loses the trip, with a message', async () => {

@@ -1,5 +1,3 @@
-import sharp from 'sharp';
-
 import { buildTextBlocks } from '../test/dayBuilders';
 import { fillField, pressButton } from './support/app';
 import {
@@ -10,6 +8,7 @@ import {
   selectBlockAction,
 } from './support/blocks';
 import { expect, test } from './support/fixtures';
+import { createJpeg } from './support/images';
 import { getVisibleText, shareBetween } from './support/sharing';
 import { openDay } from './support/trips';
 
@@ -55,9 +54,8 @@ test('polling delivers a change while the WebSocket is silent', async () => {
 
 test('an image reaches the other member', async () => {
   await openSharedDay();
-  const image = sharp({ create: { width: 600, height: 400, channels: 3, background: 'teal' } });
 
-  await addImageBlock(editor, await image.jpeg().toBuffer(), 'The river');
+  await addImageBlock(editor, await createJpeg(600, 400), 'The river');
 
   await expect(getBlockCards(owner)).toContainText(['The river']);
   await expect(getBlockCards(owner).locator('img')).toHaveJSProperty('naturalWidth', 600);

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { buildBlock, buildChecklistItem } from '../test/builders';
+import { buildBlock, buildChecklistItem, NOW } from '../test/builders';
 import { buildDatedTrip } from '../test/datedTrips';
-import { fillField, getButton, launchApp, pressButton } from './support/app';
+import { fillField, getButton, launchApp, openTab, pressButton } from './support/app';
 import { addTextBlock, dragBlockAbove, getBlockCards, saveBlock } from './support/blocks';
 import { expect, test } from './support/fixtures';
 import {
@@ -13,10 +13,6 @@ import {
   pickDates,
   selectTripAction,
 } from './support/trips';
-
-function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
 
 test('acceptance 1: a first trip with dates has one card and three days', async ({ page }) => {
   await launchApp(page);
@@ -32,6 +28,8 @@ test('a first note in a new dated trip takes at most 8 taps', async ({ page }) =
   let tapCount = 0;
   await page.exposeFunction('countTap', () => (tapCount += 1));
   await page.addInitScript("addEventListener('pointerdown', () => countTap(), true)");
+  // The picker opens on today's date, and reports no change if that date is picked.
+  await page.clock.install({ time: NOW });
   await launchApp(page);
 
   // On a phone, a date is one tap on the calendar.

@@ -11,10 +11,11 @@ import {
 } from '../../src/api/auth';
 import { pullChanges } from '../../src/api/changes';
 import { listServerTrips } from '../../src/api/trips';
-import { createEmailAddress, test } from '../support/apiFixtures';
+import { expectRefusal, test } from '../support/apiFixtures';
+import { createEmail } from '../support/sharing';
 
 async function submitCode(client: ApiClient, code = TEST_SIGN_IN_CODE) {
-  const email = createEmailAddress();
+  const email = createEmail('member');
   await requestSignInCode(client, email);
   return verifySignInCode(client, email, code);
 }
@@ -37,15 +38,11 @@ export function defineAccountTests() {
     const client = createApiClient(connection);
     const { user } = await submitCode(client);
 
-    await expect(verifySignInCode(client, user.email, TEST_SIGN_IN_CODE)).rejects.toMatchObject({
-      code: 'invalid_code',
-    });
+    await expectRefusal(verifySignInCode(client, user.email, TEST_SIGN_IN_CODE), 'invalid_code');
   });
 
   test('a request without a token is refused', async ({ connection }) => {
-    await expect(listServerTrips(createApiClient(connection))).rejects.toMatchObject({
-      code: 'not_authenticated',
-    });
+    await expectRefusal(listServerTrips(createApiClient(connection)), 'not_authenticated');
   });
 
   test('a refresh token works until it is revoked', async ({ connection }) => {
@@ -55,9 +52,7 @@ export function defineAccountTests() {
 
     await revokeRefreshToken(client, refreshToken);
 
-    await expect(refreshAccessToken(client, refreshToken)).rejects.toMatchObject({
-      code: 'invalid_refresh_token',
-    });
+    await expectRefusal(refreshAccessToken(client, refreshToken), 'invalid_refresh_token');
   });
 
   test('a new display name reaches the other members', async ({ owner, editor, trip }) => {
@@ -75,11 +70,7 @@ export function defineAccountTests() {
   test('deleting an account ends its session and its trips', async ({ owner, editor, trip }) => {
     await eraseAccount(owner.client);
 
-    await expect(listServerTrips(owner.client)).rejects.toMatchObject({
-      code: 'invalid_refresh_token',
-    });
-    await expect(pullChanges(editor.client, trip.id, 0)).rejects.toMatchObject({
-      code: 'trip_not_found',
-    });
+    await expectRefusal(listServerTrips(owner.client), 'invalid_refresh_token');
+    await expectRefusal(pullChanges(editor.client, trip.id, 0), 'trip_not_found');
   });
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
-import sharp from 'sharp';
 
 import type { ApiClient } from '../../src/api/apiClient';
 import { pullChanges, pushChanges } from '../../src/api/changes';
@@ -11,7 +10,8 @@ import type { Trip } from '../../src/domain/records';
 import { indexById } from '../../src/domain/tripDocument';
 import { toChange, type TripRecord } from '../../src/sync/server/pushBatch';
 import { buildBlock, buildChecklistItem, buildDay, NOW } from '../../test/builders';
-import { test } from '../support/apiFixtures';
+import { expectRefusal, test } from '../support/apiFixtures';
+import { createJpeg } from '../support/images';
 
 const UNUSUAL_CONTENTS = [
   [
@@ -142,8 +142,7 @@ export function defineChangeTests() {
   });
 
   test('a member downloads the uploaded bytes', async ({ owner, editor, trip }) => {
-    const image = sharp({ create: { width: 60, height: 40, channels: 3, background: 'teal' } });
-    const bytes = new Uint8Array(await image.jpeg().toBuffer());
+    const bytes = new Uint8Array(await createJpeg(60, 40));
     const block = buildBlock('image', { tripId: trip.id });
 
     const remotePath = await uploadImage(owner.client, block, bytes.buffer);
@@ -154,8 +153,6 @@ export function defineChangeTests() {
   test('a file that is not a JPEG is refused', async ({ owner, trip }) => {
     const block = buildBlock('image', { tripId: trip.id });
 
-    await expect(uploadImage(owner.client, block, new ArrayBuffer(8))).rejects.toMatchObject({
-      code: 'invalid_image',
-    });
+    await expectRefusal(uploadImage(owner.client, block, new ArrayBuffer(8)), 'invalid_image');
   });
 }

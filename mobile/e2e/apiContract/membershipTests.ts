@@ -19,11 +19,7 @@ import { MAX_MEMBER_COUNT } from '../../src/domain/limits';
 import type { Trip } from '../../src/domain/records';
 import { toChange } from '../../src/sync/server/pushBatch';
 import { NOW } from '../../test/builders';
-import { test } from '../support/apiFixtures';
-
-function expectRefusal(request: Promise<unknown>, code: string) {
-  return expect(request).rejects.toMatchObject({ code });
-}
+import { expectRefusal, test } from '../support/apiFixtures';
 
 function buildDeletion(trip: Trip) {
   return toChange({ ...trip, deletedAt: NOW, deletionUpdatedAt: NOW });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { test as baseTest } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 import WebSocket from 'ws';
 
 import { MemoryServer, TEST_SIGN_IN_CODE } from '../../dev/memoryServer';
@@ -13,6 +13,7 @@ import type { AppServices } from '../../src/services/appServices';
 import { serverTransport } from '../../src/services/native/serverTransport';
 import { buildTrip } from '../../test/builders';
 import { createMemoryStorage } from '../../test/fakes/memoryStorage';
+import { createEmail } from './sharing';
 
 // The phone's transport needs a global WebSocket, which Node 20 lacks.
 globalThis.WebSocket ??= WebSocket;
@@ -34,8 +35,8 @@ interface ApiFixtures {
   editor: Account;
 }
 
-export function createEmailAddress() {
-  return `${randomUUID()}@example.com`;
+export function expectRefusal(request: Promise<unknown>, code: string) {
+  return expect(request).rejects.toMatchObject({ code });
 }
 
 /** Runs the app's own API functions against `serverKind`, without a browser. */
@@ -54,7 +55,7 @@ export const test = baseTest.extend<ApiFixtures>({
     await use(async () => {
       const storages = { storage: createMemoryStorage(), secureStorage: createMemoryStorage() };
       const session = await loadSession({ ...connection, ...storages });
-      const email = createEmailAddress();
+      const email = createEmail('member');
       await session.requestCode(email);
       const { id } = await session.signIn(email, TEST_SIGN_IN_CODE);
       return { id, session, client: session.getClient() };

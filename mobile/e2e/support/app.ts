@@ -30,3 +30,7 @@ export function pressButton(scope: Page | Locator, name: string | RegExp) {
 export function fillField(page: Page, label: string | RegExp, text: string) {
   return page.getByRole('textbox', { name: label, exact: true }).fill(text);
 }
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name }).click();
+}
