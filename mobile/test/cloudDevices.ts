@@ -6,13 +6,13 @@ import {
   MemoryCloudStore,
 } from '../dev/cloud/memoryCloudStore';
 import { MemoryServer } from '../dev/memoryServer';
-import { addBlock, setBlockContent } from '../src/domain/edits/blockEdits';
+import { setBlockContent } from '../src/domain/edits/blockEdits';
 import type { Block } from '../src/domain/records';
-import type { TripDocument } from '../src/domain/tripDocument';
-import { buildBlock, buildDocument, NOW, TRIP_ID } from './builders';
+import { buildDocument, NOW, TRIP_ID } from './builders';
 import { createFakeServices } from './fakeServices';
 import { loadTestRuntime } from './loadTestRuntime';
-import { buildJpegBytes, type TestRuntime } from './sharedTrips';
+import type { TestRuntime } from './sharedTrips';
+import { addText, getDocument } from './tripEditing';
 
 /** A document, its image and the other device's answer each take a request and a read. */
 const SYNC_ROUND_COUNT = 6;
@@ -77,25 +77,10 @@ export function getCloudStatus(device: TestRuntime) {
   return device.cloudSync.state.getState().status;
 }
 
-export function getDocument(device: TestRuntime) {
-  return device.tripStore.getDocument(TRIP_ID) as TripDocument;
-}
-
-export function addText(device: TestRuntime, body: string) {
-  device.tripStore.editTrip(TRIP_ID, addBlock(null, { kind: 'text', payload: { body } }));
-}
-
 /** Rewrites the trip's first block. */
 export function editText(device: TestRuntime, body: string) {
   const [block] = getDocument(device).blocks;
   device.tripStore.editTrip(TRIP_ID, setBlockContent(block, { kind: 'text', payload: { body } }));
-}
-
-/** Adds a block with the file "photo.jpg", and returns the block. */
-export async function addImage(device: TestRuntime) {
-  await device.imageStore.writeBytes('photo.jpg', buildJpegBytes('photo'));
-  const { blocks = [] } = device.tripStore.editTrip(TRIP_ID, addBlock(null, buildBlock('image')));
-  return blocks[0];
 }
 
 export function listTexts(device: TestRuntime) {

@@ -4,8 +4,8 @@ import { MemoryCloudStore } from '../dev/cloud/memoryCloudStore';
 import { MemoryServer } from '../dev/memoryServer';
 import type { AppServices } from '../src/services/appServices';
 import { NOW } from './builders';
-import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { createFakeGeocoder } from './fakeGeocoder';
+import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { createFakeLocationProvider } from './fakes/fakeLocationProvider';
 import { FakeMapView } from './fakes/FakeMapView';
 import { createFakeNetwork } from './fakes/fakeNetwork';
@@ -13,6 +13,7 @@ import { FakePdfView } from './fakes/FakePdfView';
 import { createFakeServerTransport } from './fakes/fakeServerTransport';
 import { createMemoryImageFiles } from './fakes/memoryImageFiles';
 import { createMemoryStorage } from './fakes/memoryStorage';
+import { TEST_LOCALE } from './formatter';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -27,7 +28,7 @@ export function createFakeServices({ server = new MemoryServer(() => new Date(NO
   const services = {
     appVersion: '1.0.0',
     apiUrl: 'https://api.daystack.test',
-    locale: { languageTag: 'en-GB', regionCode: 'GB', uses24HourClock: true },
+    locale: TEST_LOCALE,
     getNow: () => new Date(NOW),
     createId: (): string => randomUUID(),
     subscribeToForeground(listener: () => void) {

@@ -1,13 +1,7 @@
-import { createFormatter } from '../src/domain/formatting';
 import type { Block, Trip } from '../src/domain/records';
 import { buildOutline } from '../src/export/outline';
 import { buildDay, buildDocument } from './builders';
-
-export const formatter = createFormatter({
-  languageTag: 'en-GB',
-  regionCode: 'GB',
-  uses24HourClock: true,
-});
+import { formatter } from './formatter';
 
 /** A trip whose only day, "Belém" on 4 June 2027, holds `blocks` in the given order. */
 export function buildOneDayDocument(blocks: Block[], trip: Partial<Trip> = {}) {

@@ -1,13 +1,7 @@
 import { buildBlock, buildDocument, CREATED_AT, TRIP_ID } from '../../test/builders';
 import { buildDayBagChecklist } from '../../test/dayBuilders';
+import { formatter } from '../../test/formatter';
 import { formatBlockSummary, formatBlockTitle, formatLastEdit } from './blockDescriptions';
-import { createFormatter } from './formatting';
-
-const formatter = createFormatter({
-  languageTag: 'en-GB',
-  regionCode: 'GB',
-  uses24HourClock: true,
-});
 
 describe('formatBlockTitle', () => {
   it.each([
@@ -43,13 +37,14 @@ describe('formatLastEdit', () => {
   });
 
   it.each([
-    ['editor-id', 'Edited by Editor · 1 May'],
-    ['owner-id', 'Edited by you · 1 May'],
-    ['removed-id', 'Edited by a former member · 1 May'],
+    ['editor-id', 'Edited by Editor · 1 May, 09:00'],
+    ['owner-id', 'Edited by you · 1 May, 09:00'],
+    ['removed-id', 'Edited by a former member · 1 May, 09:00'],
   ])('names the account %s', (updatedBy, expectedText) => {
-    expect(formatLastEdit(sharedDocument, buildBlock('text', { updatedBy }), formatter)).toContain(
-      expectedText,
-    );
+    const updatedAt = new Date('2027-05-01T09:00').toISOString();
+    const block = buildBlock('text', { updatedBy, updatedAt });
+
+    expect(formatLastEdit(sharedDocument, block, formatter)).toBe(expectedText);
   });
 
   it('returns null on a private trip', () => {

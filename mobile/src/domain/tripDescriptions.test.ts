@@ -1,12 +1,6 @@
 import { buildTrip } from '../../test/builders';
-import { createFormatter } from './formatting';
+import { formatter } from '../../test/formatter';
 import { formatTripSummary } from './tripDescriptions';
-
-const formatter = createFormatter({
-  languageTag: 'en-GB',
-  regionCode: 'GB',
-  uses24HourClock: true,
-});
 
 describe('formatTripSummary', () => {
   it.each([

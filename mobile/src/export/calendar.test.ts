@@ -1,5 +1,6 @@
 import { buildBlock, buildDay, buildDocument, NOW } from '../../test/builders';
-import { buildOneDayOutline, formatter } from '../../test/outlineBuilders';
+import { formatter } from '../../test/formatter';
+import { buildOneDayOutline } from '../../test/outlineBuilders';
 import { parseCalendarEvents } from '../../test/parseCalendar';
 import { buildCalendar, countCalendarDays } from './calendar';
 import { buildOutline } from './outline';

@@ -1,4 +1,5 @@
-import { buildOneDayDocument, buildOneDayOutline, formatter } from '../../test/outlineBuilders';
+import { formatter } from '../../test/formatter';
+import { buildOneDayDocument, buildOneDayOutline } from '../../test/outlineBuilders';
 import { buildFileName } from './fileNames';
 import { buildOutline } from './outline';
 

@@ -1,5 +1,6 @@
 import { buildBlock, buildDay, buildDocument } from '../../test/builders';
-import { buildOneDayOutline, formatter } from '../../test/outlineBuilders';
+import { formatter } from '../../test/formatter';
+import { buildOneDayOutline } from '../../test/outlineBuilders';
 import { buildOutline, listOutlineBlocks } from './outline';
 
 const firstDay = buildDay({ label: 'Alfama', date: '2027-06-03' });

@@ -1,5 +1,6 @@
 import { buildBlock, buildChecklistItem, buildDay, buildDocument } from '../../../test/builders';
-import { buildOneDayOutline, formatter } from '../../../test/outlineBuilders';
+import { formatter } from '../../../test/formatter';
+import { buildOneDayOutline } from '../../../test/outlineBuilders';
 import { buildOutline } from '../outline';
 import { PAGE_LAYOUTS } from './pageLayout';
 import { buildPdfHtml } from './pdfHtml';

@@ -3,7 +3,6 @@ import { act, screen } from '@testing-library/react-native';
 import type { CloudConditions } from '../../../dev/cloud/memoryCloudStore';
 import { TRIP_ID } from '../../../test/builders';
 import {
-  addText,
   createSyncedDevices,
   editText,
   setCloudConditions,
@@ -11,6 +10,7 @@ import {
 } from '../../../test/cloudDevices';
 import { pressButton, renderApp } from '../../../test/render';
 import type { TestRuntime } from '../../../test/sharedTrips';
+import { addText } from '../../../test/tripEditing';
 import { PASS_DELAY_MS } from '../../sync/icloud/cloudSync';
 import { getCloudPath } from '../../sync/icloud/tripDirectory';
 

@@ -1,11 +1,5 @@
-import { createFormatter } from '../../domain/formatting';
+import { formatter } from '../../../test/formatter';
 import { describeLastSync } from './describeLastSync';
-
-const formatter = createFormatter({
-  languageTag: 'en-GB',
-  regionCode: 'GB',
-  uses24HourClock: true,
-});
 
 it.each([
   ['12:00:30', 'Last synced just now'],

@@ -1,6 +1,5 @@
 import { buildDocument, TRIP_ID } from '../../../test/builders';
 import {
-  addImage,
   createSyncedDevices,
   editText,
   getCloudStatus,
@@ -8,6 +7,7 @@ import {
   restartApp,
   syncDevices,
 } from '../../../test/cloudDevices';
+import { addImage } from '../../../test/tripEditing';
 import { getTripKey } from '../../store/tripStorage';
 
 it('reads and writes no file at a launch with 50 unchanged trips', async () => {

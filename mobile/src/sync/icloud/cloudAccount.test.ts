@@ -1,8 +1,6 @@
 import { DEFAULT_ACCOUNT } from '../../../dev/cloud/memoryCloudStore';
 import { TRIP_ID } from '../../../test/builders';
 import {
-  addImage,
-  addText,
   CloudFixture,
   createSyncedDevices,
   getCloudStatus,
@@ -12,6 +10,7 @@ import {
   setCloudConditions,
   syncDevices,
 } from '../../../test/cloudDevices';
+import { addImage, addText } from '../../../test/tripEditing';
 import { getCloudPath } from './tripDirectory';
 
 const SECOND_ACCOUNT = 'second-account';

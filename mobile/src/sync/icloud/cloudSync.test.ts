@@ -1,17 +1,16 @@
 import { buildDocument } from '../../../test/builders';
 import {
-  addText,
   CloudFixture,
   createSyncedDevices,
   editText,
   getCloudStatus,
-  getDocument,
   listTexts,
   restartApp,
   setCloudConditions,
   syncDevices,
 } from '../../../test/cloudDevices';
 import type { TestRuntime } from '../../../test/sharedTrips';
+import { addText, getDocument } from '../../../test/tripEditing';
 import { getCloudSyncState } from './cloudStatus';
 import { PASS_DELAY_MS } from './cloudSync';
 

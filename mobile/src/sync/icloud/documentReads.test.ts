@@ -1,13 +1,12 @@
 import { buildBlock, buildDocument, TRIP_ID } from '../../../test/builders';
 import {
-  addText,
   createSyncedDevices,
   getCloudStatus,
-  getDocument,
   listTexts,
   restartApp,
   syncDevices,
 } from '../../../test/cloudDevices';
+import { addText, getDocument } from '../../../test/tripEditing';
 import { getTripKey } from '../../store/tripStorage';
 import { serializeCloudDocument } from './cloudDocument';
 import { getCloudPath } from './tripDirectory';

@@ -1,10 +1,7 @@
 import { DEFAULT_ACCOUNT } from '../../../dev/cloud/memoryCloudStore';
 import { buildDocument, TRIP_ID } from '../../../test/builders';
 import {
-  addImage,
-  addText,
   createSyncedDevices,
-  getDocument,
   listTexts,
   restartApp,
   runDuringNextRead,
@@ -12,6 +9,7 @@ import {
   syncDevices,
 } from '../../../test/cloudDevices';
 import { shareWithMember, signIn, type TestRuntime } from '../../../test/sharedTrips';
+import { addImage, addText, getDocument } from '../../../test/tripEditing';
 import { setTripDeleted } from '../../domain/edits/tripEdits';
 import { listRecordIds } from '../../domain/tripDocument';
 import { purgeTrip } from '../../runtime/cleanup';

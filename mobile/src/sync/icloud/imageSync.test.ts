@@ -1,12 +1,12 @@
 import { TRIP_ID } from '../../../test/builders';
 import {
-  addImage,
   createSyncedDevices,
   deliverFile,
   setCloudConditions,
   syncDevices,
 } from '../../../test/cloudDevices';
 import { buildJpegBytes } from '../../../test/sharedTrips';
+import { addImage } from '../../../test/tripEditing';
 import { deleteBlock, duplicateBlock } from '../../domain/edits/blockEdits';
 
 async function createDevicesWithImage() {

@@ -3,15 +3,14 @@ import fc from 'fast-check';
 import { isValueKey } from '../../../dev/cloud/memoryCloudStore';
 import { TRIP_ID } from '../../../test/builders';
 import {
-  addText,
   createSyncedDevices,
   getCloudStatus,
-  getDocument,
   listTexts,
   setCloudConditions,
   syncDevices,
 } from '../../../test/cloudDevices';
 import type { TestRuntime } from '../../../test/sharedTrips';
+import { addText, getDocument } from '../../../test/tripEditing';
 import { setTripDeleted } from '../../domain/edits/tripEdits';
 import { purgeTrip } from '../../runtime/cleanup';
 
@@ -20,7 +19,7 @@ function isDeleted(device: TestRuntime) {
 }
 
 const ACTIONS: Record<string, (device: TestRuntime) => unknown> = {
-  addText: device => addText(device, device.services.getNow().toISOString()),
+  addText: device => getDocument(device) && addText(device, device.services.getNow().toISOString()),
   toggleDeletion: device => device.tripStore.editTrip(TRIP_ID, setTripDeleted(!isDeleted(device))),
   purgeTrip: device => isDeleted(device) && purgeTrip(device, TRIP_ID),
   transferFiles: ({ services }) =>

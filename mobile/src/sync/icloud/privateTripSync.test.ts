@@ -1,11 +1,8 @@
 import { TRIP_ID } from '../../../test/builders';
 import {
-  addImage,
-  addText,
   createSyncedDevices,
   deliverFile,
   editText,
-  getDocument,
   listConflictTexts,
   listTexts,
   restartApp,
@@ -13,6 +10,7 @@ import {
   setCloudConditions,
   syncDevices,
 } from '../../../test/cloudDevices';
+import { addImage, addText, getDocument } from '../../../test/tripEditing';
 import { deleteBlock } from '../../domain/edits/blockEdits';
 import { getCloudPath } from './tripDirectory';
 

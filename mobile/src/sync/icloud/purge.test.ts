@@ -3,11 +3,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { DEFAULT_ACCOUNT } from '../../../dev/cloud/memoryCloudStore';
 import { TRIP_ID } from '../../../test/builders';
 import {
-  addImage,
-  addText,
   createSyncedDevices,
   deliverFile,
-  getDocument,
   listTexts,
   restartApp,
   runDuringNextRead,
@@ -15,6 +12,7 @@ import {
   syncDevices,
 } from '../../../test/cloudDevices';
 import type { TestRuntime } from '../../../test/sharedTrips';
+import { addImage, addText, getDocument } from '../../../test/tripEditing';
 import { setTripDeleted } from '../../domain/edits/tripEdits';
 import { countRetentionDaysLeft } from '../../domain/retention';
 import { purgeTrip, startCleanup } from '../../runtime/cleanup';
