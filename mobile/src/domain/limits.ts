@@ -20,7 +20,7 @@ export const MAX_LENGTH = {
 
 export const MAX_CHECKLIST_ITEM_COUNT = 100;
 export const MAX_DAY_COUNT = 366;
-export const MAX_BLOCK_COUNT = 5000;
+const MAX_BLOCK_COUNT = 5000;
 export const MAX_MEMBER_COUNT = 10;
 export const MAX_IMAGE_EDGE_PIXELS = 2048;
 export const MAX_IMAGE_BYTES = 10 * 1024 * 1024;

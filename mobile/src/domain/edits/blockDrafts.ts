@@ -1,8 +1,8 @@
 import { indexChecklistItems } from '../merge';
 import type { BlockContent, BlockDraft } from '../payloads';
 import type { Block } from '../records';
-import { stampItemDone } from './stamping';
 import type { EditContext } from './edit';
+import { stampItemDone } from './stamping';
 
 /** Both are absent for a new block. */
 interface EditedVersions {

@@ -7,8 +7,8 @@ import { getNextTimestamp } from '../timestamps';
 import { findBlock } from '../tripDocument';
 import { resolveDraft } from './blockDrafts';
 import { renumberBlocks } from './blockPositionEdits';
-import { createBlockRecord, createTombstone } from './newRecords';
 import type { TripEdit } from './edit';
+import { createBlockRecord, createTombstone } from './newRecords';
 
 /** Appends a block to a day, or to Trip Info if `dayId` is `null`. */
 export function addBlock(dayId: string | null, draft: BlockDraft): TripEdit {

@@ -1,8 +1,8 @@
 import { getDisplayedDayId, getNextSortIndex, listBlocks, SORT_INDEX_STEP } from '../ordering';
 import type { Block } from '../records';
 import { findBlock, indexById } from '../tripDocument';
-import { stampBlockDayId, stampBlockPinned, stampBlockSortIndex } from './stamping';
 import type { TripEdit } from './edit';
+import { stampBlockDayId, stampBlockPinned, stampBlockSortIndex } from './stamping';
 
 /** Numbers `orderedBlocks` in steps of SORT_INDEX_STEP, and returns those whose index changed. */
 export function renumberBlocks(orderedBlocks: Block[], now: Date): Block[] {

@@ -1,7 +1,7 @@
 import type { ChecklistItem } from '../payloads';
 import { findBlock } from '../tripDocument';
-import { stampItemDone } from './stamping';
 import type { TripEdit } from './edit';
+import { stampItemDone } from './stamping';
 
 /** Sets `done` on the items with `itemIds`, leaving the block's `updatedAt` unchanged. */
 export function setItemsDone(blockId: string, itemIds: string[], done: boolean): TripEdit {

@@ -13,9 +13,9 @@ import { assertDayCount } from '../limits';
 import { SORT_INDEX_STEP, sortDays } from '../ordering';
 import { type Day, getTripDateRange } from '../records';
 import type { TripDocument } from '../tripDocument';
+import type { EditContext, TripEdit } from './edit';
 import { createDayRecord, createTombstone } from './newRecords';
 import { stampDayDate, stampTripDates } from './stamping';
-import type { EditContext, TripEdit } from './edit';
 
 /** Whether `day` has a label or a block, which a change of dates must never delete. */
 export function hasDayContent(document: TripDocument, day: Day): boolean {

@@ -6,9 +6,9 @@ import { getNextTimestamp } from '../timestamps';
 import { findDay, type TripDocument } from '../tripDocument';
 import { moveBlocks } from './blockPositionEdits';
 import { hasDayContent } from './dateEdits';
+import type { TripEdit } from './edit';
 import { createDayRecord, createTombstone } from './newRecords';
 import { stampDayDate, stampTripDates } from './stamping';
-import type { TripEdit } from './edit';
 
 /** Extends a dated trip by one day, or adds an undated day to a trip without dates. */
 export function addDay(): TripEdit {

@@ -3,13 +3,13 @@ import type { BlockDraft } from '../payloads';
 import { type Block, getTripDateRange } from '../records';
 import { applyChanges, createTripDocument, type TripDocument } from '../tripDocument';
 import { setTripDates, shiftTripDates } from './dateEdits';
+import type { EditContext, TripEdit } from './edit';
 import {
   createBlockRecord,
   createDayRecord,
   createTripRecord,
   type TripFields,
 } from './newRecords';
-import type { EditContext, TripEdit } from './edit';
 
 /**
  * Creates a private trip with one day for each date of `fields.range`.
