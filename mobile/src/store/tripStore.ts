@@ -81,15 +81,19 @@ export class TripStore {
   }
 
   /** Replaces a trip's document without queueing anything. Does nothing if the trip is gone. */
-  updateDocument(tripId: string, update: (document: TripDocument) => TripDocument): void {
+  updateDocument(
+    tripId: string,
+    update: (document: TripDocument) => TripDocument,
+    writeDelayMs = 0,
+  ): void {
     const document = this.getDocument(tripId);
     if (document) {
-      this.saveDocument(update(document));
+      this.saveDocument(update(document), writeDelayMs);
     }
   }
 
   /** @throws Error if the trip's stored value is unreadable, which is never overwritten. */
-  saveDocument(document: TripDocument): void {
+  saveDocument(document: TripDocument, writeDelayMs = 0): void {
     const tripId = document.trip.id;
     if (this.isUnreadable(tripId)) {
       throw new Error(`Refusing to overwrite the unreadable value of tripId ${tripId}`);
@@ -99,7 +103,7 @@ export class TripStore {
       return;
     }
     const next = trackDeletion(document, previous, this.services.getNow());
-    this.writer.writeTrip(tripId, next);
+    this.writer.writeTrip(tripId, next, writeDelayMs);
     this.state.setState(({ documents }) => ({ documents: { ...documents, [tripId]: next } }));
   }
 

@@ -19,10 +19,10 @@ export class TripWriter {
     private readonly onWriteSettled: (tripId: string, isSaved: boolean) => void,
   ) {}
 
-  writeTrip(tripId: string, document: TripDocument): void {
+  writeTrip(tripId: string, document: TripDocument, delayMs: number): void {
     this.unwrittenVersions.set(tripId, document);
-    // Serializing a large trip takes longer than a frame, so the edit renders first.
-    setTimeout(() => this.startWrite(tripId), 0);
+    // Serializing a large trip takes longer than a frame, so the change renders first.
+    setTimeout(() => this.startWrite(tripId), delayMs);
   }
 
   removeTrip(tripId: string): void {

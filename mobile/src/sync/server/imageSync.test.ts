@@ -93,7 +93,7 @@ describe('upload', () => {
     expect(listStatuses(owner)).toEqual(['failed']);
 
     endOutage();
-    await jest.advanceTimersByTimeAsync(1000);
+    await jest.advanceTimersByTimeAsync(1100);
 
     expect(listStatuses(owner)).toEqual([]);
     expect(getDocument(owner).sync.queue).toEqual([]);

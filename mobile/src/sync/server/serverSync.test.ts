@@ -53,6 +53,17 @@ describe('triggers', () => {
     expect(requests.listRoutes()).toEqual([PUSH, PULL]);
   });
 
+  it('writes the trip once for an edit, and once for both responses', async () => {
+    const { owner } = await startDevices();
+    await jest.advanceTimersByTimeAsync(1000);
+    const setItem = jest.spyOn(owner.services.storage, 'setItem');
+
+    addText(owner, 'New');
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(setItem.mock.calls.filter(([key]) => key === getTripKey(TRIP_ID))).toHaveLength(2);
+  });
+
   it('holds an offline edit until the device reconnects', async () => {
     const { owner } = await startDevices();
     const requests = recordRequests(owner);

@@ -77,7 +77,8 @@ export class ServerSync {
   private handleDocumentChange(document: TripDocument): void {
     const needsPass = document.sync.cursor === 0 || listPushableRecords(document).length > 0;
     if (needsPass && this.context.services.network.isConnected()) {
-      this.getTripSync(document.trip.id).pass.requestRun();
+      // A pass starts by writing the trip, which must not precede the edit's render.
+      setTimeout(() => this.getTripSync(document.trip.id).pass.requestRun(), 0);
     }
   }
 

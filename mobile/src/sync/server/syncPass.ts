@@ -7,6 +7,12 @@ import { applyPushResults, listPushableRecords, selectBatch, toChange } from './
 import { findSyncableDocument, type SyncContext } from './syncContext';
 
 /**
+ * Lets a push's results and the following pull share one write. If the app is killed before it,
+ * the next pass repeats both requests.
+ */
+const RESPONSE_WRITE_DELAY_MS = 250;
+
+/**
  * Pushes the trip's queue, then pulls. Sends nothing unless the trip is shared under the
  * signed-in account. The caller runs one pass at a time per trip.
  */
@@ -52,7 +58,11 @@ async function pushQueue(context: SyncContext, tripId: string): Promise<void> {
   await tripStore.flushWrites();
   const client = session.getClient(document.sync.accountId);
   const results = await pushChanges(client, tripId, batch.map(toChange));
-  tripStore.updateDocument(tripId, current => applyPushResults(current, batch, results));
+  tripStore.updateDocument(
+    tripId,
+    current => applyPushResults(current, batch, results),
+    RESPONSE_WRITE_DELAY_MS,
+  );
   if (batch.length < listPushableRecords(document).length) {
     await pushQueue(context, tripId);
   }
@@ -76,7 +86,10 @@ async function pullTrip(context: SyncContext, tripId: string): Promise<void> {
     return;
   }
   // Discarding a failed change resets the cursor, and then needs more than `changes` holds.
-  tripStore.updateDocument(tripId, current =>
-    current.sync.cursor === cursor ? applyPulledChanges(current, changes, tripStore) : current,
+  tripStore.updateDocument(
+    tripId,
+    current =>
+      current.sync.cursor === cursor ? applyPulledChanges(current, changes, tripStore) : current,
+    RESPONSE_WRITE_DELAY_MS,
   );
 }
