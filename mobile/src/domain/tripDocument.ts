@@ -80,10 +80,10 @@ export function findBlock(document: TripDocument, blockId: string): Block | unde
   return document.blocks.find(block => block.id === blockId);
 }
 
-/** Lists the IDs in `changes`: the trip first, then days, blocks and tombstones. */
+/** Lists the IDs in `changes` in upload order: deletions first make room within the trip's limits. */
 export function listRecordIds(changes: RecordChanges): string[] {
   const { trip, days = [], blocks = [], tombstones = [] } = changes;
-  return [...(trip ? [trip] : []), ...days, ...blocks, ...tombstones].map(record => record.id);
+  return [...(trip ? [trip] : []), ...tombstones, ...days, ...blocks].map(record => record.id);
 }
 
 /** Writes `changes` into `document`. A tombstone removes the day or block with its ID. */

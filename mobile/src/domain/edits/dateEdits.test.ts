@@ -108,6 +108,18 @@ describe('setTripDates', () => {
     ]);
   });
 
+  it('queues the deleted day of a shared trip before the day that replaces it', () => {
+    const oldDay = buildDay({ date: '2027-06-07' });
+    const trip = { ...buildJuneRange(7, 7), isShared: true };
+
+    const edited = applyEdit(
+      buildDocument({ trip, days: [oldDay] }),
+      setTripDates(buildJuneRange(1, 1)),
+    );
+
+    expect(edited.sync.queue).toEqual([edited.trip.id, oldDay.id, edited.days[0].id]);
+  });
+
   it('refuses a range of 367 days', () => {
     const edit = setTripDates({ startDate: '2027-01-01', endDate: '2028-01-02' });
 
