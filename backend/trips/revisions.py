@@ -3,9 +3,10 @@
 import asyncio
 import logging
 from collections.abc import Iterable
+from functools import cache
+from threading import Thread
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.db import transaction
@@ -28,12 +29,27 @@ def increment_revision(trip: Trip) -> int:
     trip.revision += 1
     trip.save(update_fields=["revision"])
     group_name = get_group_name(trip.id)
-    transaction.on_commit(lambda: async_to_sync(_notify_consumers)(group_name), robust=True)
+    transaction.on_commit(lambda: _publish_revision(group_name), robust=True)
     return trip.revision
 
 
 def get_group_name(trip_id: UUID) -> str:
     return f"trip.{trip_id}"
+
+
+def _publish_revision(group_name: str) -> None:
+    asyncio.run_coroutine_threadsafe(_notify_consumers(group_name), _get_publisher_loop()).result()
+
+
+@cache
+def _get_publisher_loop() -> asyncio.AbstractEventLoop:
+    """Return a shared event loop, so that all writes publish over one Redis connection.
+
+    In a request thread, `async_to_sync` would create a loop and a connection for each write.
+    """
+    loop = asyncio.new_event_loop()
+    Thread(target=loop.run_forever, name="revision-publisher", daemon=True).start()
+    return loop
 
 
 async def _notify_consumers(group_name: str) -> None:
