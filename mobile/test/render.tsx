@@ -10,7 +10,7 @@ import { RuntimeContext } from '../src/hooks/useRuntime';
 import { NOW } from './builders';
 import { loadTestRuntime, type TestRuntimeOptions } from './loadTestRuntime';
 
-export const PHONE_METRICS = {
+const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };

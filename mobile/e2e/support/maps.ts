@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { openDay, openTrip } from './trips';
 
 /** Finds the pins of the frontmost screen. */
-export function getPins(page: Page, name: string | RegExp) {
+export function getPins(page: Page, name: string | RegExp = /^Pin at/) {
   return page.getByRole('img', { name });
 }
 

@@ -152,10 +152,11 @@ describe('a rejected change', () => {
   });
 
   it('can be sent again', async () => {
-    await openTripAsMember();
+    const { tripStore } = await openTripAsMember();
 
     await pressButton('Try again');
 
+    await waitFor(() => expect(tripStore.getDocument(TRIP_ID).sync.queue).toEqual([]));
     await act(() => owner.serverSync.syncTrip(TRIP_ID));
     expect(listBodies(owner)).toEqual(['Dinner at 8']);
   });
