@@ -17,7 +17,7 @@ const STYLE = `
 `;
 
 /** The README shows a copy of the output, docs/images/overview.png. */
-test('overview', async ({ page }) => {
+test('overview', async ({ page, context }) => {
   const frames: string[] = [];
   async function addFrame() {
     await waitUntilSettled(page);
@@ -38,11 +38,10 @@ test('overview', async ({ page }) => {
   await pressButton(page, 'Map');
   await addFrame();
 
-  await page.goto('about:blank');
-  await page.emulateMedia({ colorScheme: 'light' });
-  await page.setContent(`<style>${STYLE}</style><main>${frames.join('')}</main>`);
+  const overviewPage = await context.newPage();
+  await overviewPage.setContent(`<style>${STYLE}</style><main>${frames.join('')}</main>`);
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  await sharp(await page.getByRole('main').screenshot({ omitBackground: true }))
+  await sharp(await overviewPage.getByRole('main').screenshot({ omitBackground: true }))
     .png({ palette: true, dither: 0 })
     .toFile(path.join(OUTPUT_DIRECTORY, 'overview.png'));
 });
