@@ -4,7 +4,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import simpleImportSort from 'eslint-plugin-simple-import-sort';
 import typescript from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'mobile/test/**', 'mobile/e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'mobile/{test,e2e,screenshots}/**'];
 
 const developmentCode = {
   regex: '^\\..*/(dev|test|e2e)(/|$)',

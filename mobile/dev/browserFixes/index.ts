@@ -4,6 +4,7 @@ import './caretAtEnd';
 import './coveredScreens.css';
 import './focusedInput';
 import './focusWithoutScroll';
+import './fontScale';
 import './layoutOnMove';
 import './listBatching';
 import './longPressClick';

@@ -1,19 +1,35 @@
-import { type BrowserContext, expect, type Page, test as baseTest } from '@playwright/test';
+import {
+  type BrowserContext,
+  type ConsoleMessage,
+  expect,
+  type Page,
+  test as baseTest,
+} from '@playwright/test';
 
 /** Chromium logs every refused or offline request, which tests cause on purpose. */
 const NETWORK_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
 
+/** Chromium's software renderer warns about its own speed. */
+const GPU_MESSAGE = /GPU stall due to ReadPixels/;
+
+function isAppProblem(message: ConsoleMessage) {
+  return (
+    ['error', 'warning'].includes(message.type()) &&
+    ![NETWORK_MESSAGE, GPU_MESSAGE].some(pattern => pattern.test(message.text()))
+  );
+}
+
 function collectErrors(context: BrowserContext, errors: string[]) {
   context.on('weberror', webError => errors.push(String(webError.error().stack)));
   context.on('console', message => {
-    if (message.type() === 'error' && !NETWORK_MESSAGE.test(message.text())) {
+    if (isAppProblem(message)) {
       errors.push(message.text());
     }
   });
 }
 
 interface Fixtures {
-  /** Fails the test if any of its devices logs an error. */
+  /** Fails the test if any of its devices logs an error or a warning. */
   consoleErrors: string[];
   /** Opens a page with its own storage, as another phone would have. */
   openDevice: () => Promise<Page>;

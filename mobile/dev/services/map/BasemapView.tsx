@@ -80,6 +80,7 @@ export function BasemapView({
         ))}
       <Text
         aria-hidden
+        allowFontScaling={false}
         color="textSecondary"
         style={[
           styles.attribution,

@@ -17,6 +17,7 @@ export class Basemap {
   readonly map: MapLibreMap;
 
   private camera?: MapCamera;
+  private hasDetail = false;
 
   constructor(
     container: HTMLElement,
@@ -33,6 +34,10 @@ export class Basemap {
     this.map.touchZoomRotate.disableRotation();
     // Several maps on one screen would be landmarks with the same name.
     this.map.getCanvas().setAttribute('role', 'group');
+    // Screenshots wait for this attribute.
+    container.dataset.idle = 'false';
+    this.map.on('render', () => (container.dataset.idle = 'false'));
+    this.map.on('idle', () => (container.dataset.idle = String(this.hasDetail)));
   }
 
   async moveCamera(camera: MapCamera, isAnimated: boolean): Promise<void> {
@@ -74,6 +79,8 @@ export class Basemap {
     // The background stands for land, unless the countries are drawn over it.
     const { land, water } = MAP_COLORS[this.scheme];
     this.map.setPaintProperty('background', 'background-color', hasStreets ? land : water);
+    this.hasDetail = true;
+    this.map.triggerRepaint();
   }
 
   setSourceData(sourceId: string, data: GeoJSON.GeoJSON | string): void {
