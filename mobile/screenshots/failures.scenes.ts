@@ -1,5 +1,9 @@
+import { readFile } from 'node:fs/promises';
+
 import { launchApp, pressButton } from '../e2e/support/app';
-import { addTextBlock, launchDay, openFirstDay } from '../e2e/support/blocks';
+import { addImageBlock, addTextBlock, launchDay, openFirstDay } from '../e2e/support/blocks';
+import { shareTrip } from '../e2e/support/sharing';
+import { openDay, openTrip } from '../e2e/support/trips';
 import { getTripKey } from '../src/store/tripStorage';
 import { buildBlock, TRIP_ID } from '../test/builders';
 import { buildDayDocument } from '../test/dayBuilders';
@@ -36,6 +40,27 @@ test('failed launch', async ({ page, captureScreen }) => {
   await launchApp(page);
   await waitForText(page, 'Try again');
   await captureScreen('launch');
+});
+
+test('render error', async ({ page, consoleErrors, captureScreen }) => {
+  await launchApp(page, [buildDayDocument()]);
+  await waitForText(page, 'Lisbon');
+  await page.evaluate(() => Reflect.deleteProperty(Intl.DateTimeFormat.prototype, 'format'));
+  await openTrip(page, 'Lisbon');
+  await waitForText(page, 'Something went wrong');
+  // React logs the error that this scene causes.
+  consoleErrors.length = 0;
+  await captureScreen('render');
+});
+
+test('failed uploads', async ({ page, captureScreen }) => {
+  await shareTrip(page);
+  await pressButton(page, 'Back');
+  await openDay(page, 'Day 1');
+  await page.route(/\/(changes|media)/, route => route.abort());
+  await addImageBlock(page, await readFile('assets/icon.png'));
+  await waitForText(page, 'Your changes are saved on this device');
+  await captureScreen('upload');
 });
 
 test('missing image', async ({ page, context, captureScreen }) => {

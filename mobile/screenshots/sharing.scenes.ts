@@ -9,8 +9,9 @@ import {
   submitEmail,
 } from '../e2e/support/sharing';
 import { createTrip, openDay } from '../e2e/support/trips';
+import { MAX_MEMBER_COUNT } from '../src/domain/limits';
 import { buildDayBagChecklist, buildTextBlocks } from '../test/dayBuilders';
-import { suspendRequests, waitForText } from './support/actions';
+import { selectDayAction, suspendRequests, waitForText } from './support/actions';
 import { test } from './support/fixtures';
 
 test('first share', async ({ page, context, captureScreen }) => {
@@ -53,6 +54,20 @@ test('join', async ({ page, context, openDevice, captureScreen }) => {
   await context.setOffline(false);
   await waitForText(page, '1 member');
   await captureScreen('join-preview');
+
+  await page.route('**/invites/EXP2RED2', route =>
+    route.fulfill({ status: 410, json: { code: 'invite_expired', detail: 'Expired.' } }),
+  );
+  await fillField(page, 'Invite code', 'EXP2RED2');
+  await waitForText(page, 'This invite has expired');
+  await captureScreen('join-expired');
+  await page.route(`**/invites/${code}`, async route => {
+    const response = await route.fetch();
+    await route.fulfill({ json: { ...(await response.json()), memberCount: MAX_MEMBER_COUNT } });
+  });
+  await fillField(page, 'Invite code', code);
+  await waitForText(page, 'This trip is full');
+  await captureScreen('join-full');
 });
 
 test('members', async ({ page, openDevice, captureScreen }) => {
@@ -115,4 +130,10 @@ test('offline edit and conflict', async ({ page, context, openDevice, captureScr
   await pressButton(page, 'Delete block');
   await waitForText(editor, 'This block was deleted by another member');
   await captureScreen('conflict-editor', editor);
+
+  await pressButton(editor, 'Discard');
+  await selectDayAction(page, 'Delete day');
+  await pressButton(page.getByRole('alertdialog'), 'Delete day');
+  await waitForText(editor, 'This day was deleted');
+  await captureScreen('day-deleted', editor);
 });
