@@ -1,4 +1,4 @@
-import { memo, useEffect, useEffectEvent, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -32,13 +32,12 @@ export const DayStrip = memo(function DayStrip({
   const chipWidth = CHIP_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_CHIP_FONT_SCALE);
   const getChipOffset = (index: number): number => EDGE_PADDING + index * chipWidth;
 
-  function centerSelectedChip(animated: boolean): void {
-    const offset = getChipOffset(selectedIndex) - (stripWidth - chipWidth) / 2;
-    list.current?.scrollToOffset({ offset: Math.max(0, offset), animated });
-  }
+  const offset = Math.max(0, getChipOffset(selectedIndex) - (stripWidth - chipWidth) / 2);
 
-  const followSelection = useEffectEvent(() => centerSelectedChip(!isMotionReduced));
-  useEffect(() => followSelection(), [selectedIndex]);
+  // In a `memo` component, React 19.2's `useEffectEvent` would keep the first render's `offset`.
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset, animated: !isMotionReduced });
+  }, [offset, isMotionReduced]);
 
   return (
     <FlatList
@@ -60,7 +59,7 @@ export const DayStrip = memo(function DayStrip({
       getItemLayout={(_days, index) => ({ index, length: chipWidth, offset: getChipOffset(index) })}
       initialNumToRender={Math.ceil(stripWidth / chipWidth)}
       windowSize={3}
-      onContentSizeChange={() => centerSelectedChip(false)}
+      onContentSizeChange={() => list.current?.scrollToOffset({ offset, animated: false })}
       style={styles.strip}
       contentContainerStyle={styles.content}
     />
