@@ -12,6 +12,17 @@ describe('parseLocationText', () => {
     });
   });
 
+  it('reads the address in an Apple Maps link', () => {
+    const link =
+      'https://maps.apple.com/?address=Rua%20de%20Santa%20Cruz&ll=38.7139,-9.1334&q=Castle';
+
+    expect(parseLocationText(link)).toEqual({
+      ...POINT,
+      name: 'Castle',
+      address: 'Rua de Santa Cruz',
+    });
+  });
+
   it('takes the marker of a Google Maps link, not its viewport', () => {
     const link =
       'https://www.google.com/maps/place/Caf%C3%A9+Azul/@38.70,-9.20,14z/data=!3d38.7139!4d-9.1334';
@@ -21,7 +32,7 @@ describe('parseLocationText', () => {
 
   it.each([
     'https://maps.apple.com/place?coordinate=38.7139%2C-9.1334&name=Castle',
-    'https://maps.apple.com/?address=Rua%20de%20Santa%20Cruz&ll=38.7139,-9.1334&q=Castle',
+    'https://maps.apple.com/?ll=38.7139,-9.1334&q=Castle',
     'https://www.google.co.uk/maps/place/Castle/@38.7139,-9.1334,17z',
     'https://www.google.pt/maps/place/Castle/data=!3d41.1!4d-8.6!3m5!8m2!3d38.7139!4d-9.1334?hl=pt',
     'https://www.google.com/maps/dir/Porto/Castle/@40,-9,8z/data=!1d-8.6!2d41.1!1d-9.1334!2d38.7139',

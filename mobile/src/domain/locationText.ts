@@ -2,7 +2,7 @@ import { createValidPoint, parseCoordinateText } from './coordinateText';
 import type { GeoPoint } from './geo';
 
 export type ParsedLocationText =
-  | { type: 'point'; lat: number; lng: number; name: string | null }
+  | { type: 'point'; lat: number; lng: number; name: string | null; address?: string }
   /** A map link that only its provider's server can resolve. */
   | { type: 'shortLink' }
   /** A map link that holds at most a name or an address. */
@@ -58,7 +58,7 @@ function parseMapLink(url: URL): ParsedLocationText | null {
     return combineFields(getGoogleFields(url));
   }
   if (APPLE_LINK_PATTERN.test(hostAndPath)) {
-    return combineFields(getAppleFields(url));
+    return parseAppleLink(url);
   }
   if (OPENSTREETMAP_LINK_PATTERN.test(hostAndPath)) {
     return combineFields(getOpenStreetMapFields(url));
@@ -91,6 +91,14 @@ function getGoogleFields(url: URL): LinkField[] {
     default:
       return [marker, ...queries, viewport, ...getParameters(url, ['ll', 'center', 'viewpoint'])];
   }
+}
+
+function parseAppleLink(url: URL): ParsedLocationText {
+  const location = combineFields(getAppleFields(url));
+  const address = url.searchParams.get('address')?.trim();
+  return location.type === 'point' && address && address !== location.name
+    ? { ...location, address }
+    : location;
 }
 
 function getAppleFields(url: URL): LinkField[] {

@@ -4,6 +4,22 @@ import { parsePastedText } from './pastedText';
 
 describe('parsePastedText', () => {
   it.each([
+    'Castle\nHill Road 1, Lisbon\nhttps://maps.google.com/?q=38.7139,-9.1334',
+    'https://maps.apple.com/?address=Hill%20Road%201,%20Lisbon&ll=38.7139,-9.1334&q=Castle',
+  ])('keeps the address of the shared place %j', text => {
+    expect(parsePastedText(text)).toEqual({
+      kind: 'location',
+      payload: {
+        name: 'Castle',
+        lat: 38.7139,
+        lng: -9.1334,
+        address: 'Hill Road 1, Lisbon',
+        note: null,
+      },
+    });
+  });
+
+  it.each([
     [
       'https://www.google.com/maps/place/Caf%C3%A9+Azul/@38.70,-9.20,14z/data=!3d38.7139!4d-9.1334',
       'Café Azul',

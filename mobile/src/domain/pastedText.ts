@@ -1,5 +1,9 @@
 import { parseChecklistText } from './paste/checklistText';
-import { parseLabelledLinkOrLocation, parseLinkOrLocation } from './paste/linkText';
+import {
+  parseLabelledLinkOrLocation,
+  parseLinkOrLocation,
+  parseSharedPlace,
+} from './paste/linkText';
 import { parsePhoneText } from './paste/phoneText';
 import { parseTimeText } from './paste/timeText';
 import type { BlockDraft } from './payloads';
@@ -17,6 +21,7 @@ export function parsePastedText(text: string): BlockDraft {
     parseChecklistText(visibleText) ??
     parseTimeText(visibleText) ??
     parseLabelledLinkOrLocation(visibleText) ??
+    parseSharedPlace(visibleText) ??
     parsePhoneText(visibleText) ?? { kind: 'text', payload: { body } }
   );
 }

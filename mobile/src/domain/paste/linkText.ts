@@ -4,6 +4,7 @@ import { normalizeLinkUrl } from '../links';
 import { parseLocationText } from '../locationText';
 import type { BlockDraft } from '../payloads';
 import { countCodePoints } from '../text';
+import { splitLines } from './checklistText';
 
 /** Without a scheme, "ticket.pdf" and "St.Pancras" look like domains too. */
 const CERTAIN_URL_PATTERNS = [
@@ -23,10 +24,10 @@ export function parseLinkOrLocation(text: string, label: string | null = null): 
   }
   const location = parseLocationText(text);
   if (location?.type === 'point' && !isPriceOrTimePair(text)) {
-    const { lat, lng } = location;
+    const { lat, lng, address = null } = location;
     const name = location.name ?? label ?? '';
     const note = label === name ? null : label;
-    return { kind: 'location', payload: { name, lat, lng, address: null, note } };
+    return { kind: 'location', payload: { name, lat, lng, address, note } };
   }
   const url = isCertainUrl(text) ? normalizeLinkUrl(text) : null;
   return url === null ? null : { kind: 'link', payload: { url, title: label } };
@@ -48,6 +49,18 @@ export function parseLabelledLinkOrLocation(text: string): BlockDraft | null {
     }
   }
   return null;
+}
+
+/** Parses the three lines that a maps app shares: a name, an address and a link to the point. */
+export function parseSharedPlace(text: string): BlockDraft | null {
+  const [name, address, link, ...otherLines] = splitLines(text);
+  if (!name || !address?.includes(',') || !link || otherLines.length > 0) {
+    return null;
+  }
+  const draft = parseLinkOrLocation(link, name);
+  return draft?.kind === 'location' && isCertainUrl(link) && !/https?:/i.test(name + address)
+    ? { ...draft, payload: { ...draft.payload, address } }
+    : null;
 }
 
 function isCertainUrl(text: string): boolean {

@@ -29,7 +29,13 @@ export async function searchLocations(
     const point = { lat: parsed.lat, lng: parsed.lng };
     return {
       results: [
-        { kind: 'point', point, name: parsed.name ?? undefined, detail: formatCoordinates(point) },
+        {
+          kind: 'point',
+          point,
+          name: parsed.name ?? undefined,
+          address: parsed.address,
+          detail: formatCoordinates(point),
+        },
       ],
     };
   }
