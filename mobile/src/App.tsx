@@ -36,7 +36,7 @@ export function App({ services, onReady }: AppProps) {
       <ThemeProvider appearance="system">
         <ErrorScreen
           title="Daystack couldn't start"
-          message="Your trips could not be read just now. Nothing has been changed or deleted."
+          message="Your trips couldn't be read just now. Nothing has been changed or deleted."
           onRetry={() => setRuntime('loading')}
         />
       </ThemeProvider>

@@ -28,7 +28,7 @@ function RenderErrorScreen({ resetErrorBoundary }: FallbackProps) {
   return (
     <ErrorScreen
       title="Something went wrong"
-      message="This screen could not be shown. Your saved trips are safe on this device."
+      message="This screen couldn't be shown. Your saved trips are safe on this device."
       onRetry={resetErrorBoundary}
     />
   );

@@ -65,7 +65,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
+    // Round ends for one line, without cutting into a label that wraps.
+    borderRadius: radii.sheet,
   },
   medium: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
   large: { minHeight: 52, paddingHorizontal: spacing.xl },

@@ -45,14 +45,17 @@ export function Dialog<Value extends string>({
       entering={FadeIn.duration(durations.fast)}
       onAccessibilityEscape={() => onClose(null)}
       style={styles.backdrop}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={styles.card}
-        contentContainerStyle={styles.content}>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        {message ? <Text color="textSecondary">{message}</Text> : null}
+      <View style={styles.card}>
+        {/* Only the text scrolls, so that the choices stay in view. */}
+        <ScrollView
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {message ? <Text color="textSecondary">{message}</Text> : null}
+        </ScrollView>
         <View style={styles.choices}>
           {choices.map(({ label, value, tone }) => (
             <Button
@@ -65,7 +68,7 @@ export function Dialog<Value extends string>({
           ))}
           <Button label={cancelLabel} tone="muted" size="large" onPress={() => onClose(null)} />
         </View>
-      </ScrollView>
+      </View>
     </Animated.View>
   );
 }
@@ -79,14 +82,15 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.backdrop,
   },
   card: {
-    flexGrow: 0,
+    gap: 20,
     width: '100%',
     maxWidth: 360,
     maxHeight: '88%',
+    paddingVertical: spacing.xl,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  content: { gap: spacing.sm, padding: spacing.xl },
-  choices: { gap: spacing.sm, marginTop: spacing.md },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  choices: { gap: spacing.sm, paddingHorizontal: spacing.xl },
 }));

@@ -28,7 +28,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
       isSaving.current ||
       (await confirm({
         title: 'Discard changes?',
-        message: 'What you entered here has not been saved.',
+        message: "What you entered hasn't been saved.",
         confirmLabel: 'Discard',
         cancelLabel: 'Keep editing',
       }));

@@ -3,6 +3,7 @@ import type { ComponentProps } from 'react';
 
 import type { Payload } from '../../domain/payloads';
 import { useExternalApps } from '../../hooks/useExternalApps';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { Button } from '../Button';
 
 interface MapsAppButtonProps extends Pick<ComponentProps<typeof Button>, 'size' | 'style'> {
@@ -12,10 +13,11 @@ interface MapsAppButtonProps extends Pick<ComponentProps<typeof Button>, 'size' 
 export function MapsAppButton({ location, ...props }: MapsAppButtonProps) {
   const { openInMapsApp } = useExternalApps();
 
+  const isTextLarge = useIsTextLarge();
   return (
     <Button
       label="Open in maps app"
-      icon={Navigation}
+      icon={isTextLarge ? undefined : Navigation}
       tone="accent"
       onPress={() => openInMapsApp(location)}
       {...props}

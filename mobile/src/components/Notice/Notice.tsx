@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { MIN_TOUCH_SIZE, radii, spacing, type Tone, tones, useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -11,7 +12,7 @@ interface NoticeProps {
   icon: LucideIcon;
   message: string;
   tone?: Tone;
-  /** One action sits beside the message; several sit below it. */
+  /** One action sits beside the message, unless the text is large; several sit below it. */
   actions?: { label: string; onPress: () => void }[];
   style?: StyleProp<ViewStyle>;
 }
@@ -20,6 +21,7 @@ interface NoticeProps {
 export function Notice({ icon, message, tone = 'warning', actions = [], style }: NoticeProps) {
   const { colors } = useTheme();
   const { background, foreground } = tones[tone];
+  const isActionInline = !useIsTextLarge() && actions.length === 1;
   useAnnouncement(message);
 
   const buttons = actions.map(({ label, onPress }) => (
@@ -37,9 +39,9 @@ export function Notice({ icon, message, tone = 'warning', actions = [], style }:
         <Text variant="secondary" color={foreground} style={styles.message}>
           {message}
         </Text>
-        {buttons.length === 1 && buttons}
+        {isActionInline && buttons}
       </View>
-      {buttons.length > 1 && <View style={styles.actions}>{buttons}</View>}
+      {!isActionInline && buttons.length > 0 && <View style={styles.actions}>{buttons}</View>}
     </View>
   );
 }
@@ -55,6 +57,13 @@ const styles = StyleSheet.create({
     marginTop: -spacing.md,
     marginLeft: 30,
   },
-  action: { justifyContent: 'center', minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+  // The padding widens a short label's touch target without widening the gap after it.
+  action: {
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    marginHorizontal: -spacing.md,
+    padding: spacing.md,
+    maxWidth: '100%',
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { TextVariant } from '../../theme';
 import { Field, useInputBoxStyle } from '../Field';
@@ -8,6 +8,9 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
+/** Fits a date at the default text size. */
+const MIN_WIDTH = 130;
 
 interface PickerFieldProps {
   label: string;
@@ -36,6 +39,7 @@ export function PickerField({
   onClear,
 }: PickerFieldProps) {
   const boxStyle = useInputBoxStyle({ isFocused: isActive, hasError });
+  const flexBasis = MIN_WIDTH * useWindowDimensions().fontScale;
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -43,7 +47,7 @@ export function PickerField({
   }
 
   return (
-    <Field label={label} style={styles.field}>
+    <Field label={label} style={[styles.field, { flexBasis }]}>
       <View style={boxStyle}>
         <Touchable
           aria-label={`${label}, ${text ?? 'not set'}`}
@@ -74,8 +78,15 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 130 },
-  value: { flex: 1, flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: 10 },
+  field: { flexGrow: 1, flexShrink: 1 },
+  value: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: 10,
+    paddingVertical: 14,
+  },
   text: { flexShrink: 1 },
   clearButton: { marginLeft: -10, marginRight: -12 },
 });

@@ -7,6 +7,11 @@ import { spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
+/** A longer title is set smaller: a second line would move the controls below the header. */
+const MAX_LARGE_TITLE_LENGTH = 16;
+
+const SINGLE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.75 };
+
 interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
@@ -21,7 +26,11 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps) {
       <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
       <View style={styles.titles}>
         {title ? (
-          <Text role="heading" variant="heading" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'heading'}
+            maxFontSizeMultiplier={1.4}
+            {...SINGLE_LINE_PROPS}>
             {title}
           </Text>
         ) : null}
@@ -29,8 +38,8 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps) {
           <Text
             variant="metadata"
             color="textSecondary"
-            maxFontSizeMultiplier={1.4}
-            numberOfLines={1}>
+            maxFontSizeMultiplier={1.2}
+            {...SINGLE_LINE_PROPS}>
             {subtitle}
           </Text>
         ) : null}
@@ -44,9 +53,9 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, marginLeft: spacing.xs },
 });

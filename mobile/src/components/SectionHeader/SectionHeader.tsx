@@ -12,7 +12,7 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, trailing }: SectionHeaderProps) {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="section">
+      <Text role="heading" variant="section" style={styles.title}>
         {title}
       </Text>
       {trailing}
@@ -30,4 +30,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.xs,
   },
+  title: { paddingVertical: spacing.sm },
 });

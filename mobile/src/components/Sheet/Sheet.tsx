@@ -84,7 +84,11 @@ export function Sheet({
               {leading ?? (closeButtonEdge === 'leading' && closeButton)}
               <View style={styles.container}>
                 {title ? (
-                  <Text role="heading" variant="heading" numberOfLines={2}>
+                  <Text
+                    role="heading"
+                    variant="heading"
+                    maxFontSizeMultiplier={1.2}
+                    numberOfLines={2}>
                     {title}
                   </Text>
                 ) : null}

@@ -32,5 +32,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.sm,
   },
 });

@@ -17,7 +17,11 @@ export function Touchable({ role = 'button', style, ...props }: TouchableProps) 
     <Pressable
       // iOS has no trait for a tab, so VoiceOver would read it as plain text.
       role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        props.disabled && !props['aria-busy'] && styles.disabled,
+      ]}
       {...props}
     />
   );

@@ -5,7 +5,7 @@ import { setItemsDone } from '../../domain/edits/checklistEdits';
 import type { ChecklistItem } from '../../domain/payloads';
 import { useTripEditor } from '../../hooks/useTripEditor';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
-import { Text } from '../Text';
+import { Text, useLineHeight } from '../Text';
 import { BlockBody } from './BlockBody';
 import type { BlockViewProps } from './blockViewProps';
 import { ItemCheckbox } from './ItemCheckbox';
@@ -48,6 +48,7 @@ const ChecklistItemRow = memo(function ChecklistItemRow({
   onLongPress,
 }: ChecklistItemRowProps) {
   const editTrip = useTripEditor(tripId);
+  const lineHeight = useLineHeight('body');
   return (
     <BlockBody
       role="checkbox"
@@ -55,7 +56,9 @@ const ChecklistItemRow = memo(function ChecklistItemRow({
       onPress={() => editTrip(setItemsDone(blockId, [item.id], !item.done))}
       onLongPress={onLongPress}
       style={styles.item}>
-      <ItemCheckbox isChecked={item.done} />
+      <View style={[styles.checkbox, { height: lineHeight }]}>
+        <ItemCheckbox isChecked={item.done} />
+      </View>
       <Text
         color={item.done ? 'textSecondary' : 'textPrimary'}
         style={[styles.text, item.done && styles.doneText]}>
@@ -69,11 +72,12 @@ const styles = StyleSheet.create({
   items: { marginBottom: -spacing.sm },
   item: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     minHeight: MIN_TOUCH_SIZE,
-    paddingVertical: spacing.xs,
+    paddingVertical: 11,
   },
+  // Centres the box on the item's first line.
+  checkbox: { justifyContent: 'center' },
   text: { flex: 1 },
   doneText: { textDecorationLine: 'line-through' },
 });

@@ -53,7 +53,7 @@ describe('ImageBlockView', () => {
     const { imageSync } = await renderImageBlock({ hasFile, status: 'failed' });
     const retryTransfers = jest.spyOn(imageSync, 'retryTransfers');
 
-    await pressButton('Retry');
+    await pressButton('Try again');
 
     expect(retryTransfers).toHaveBeenCalledTimes(1);
   });

@@ -47,7 +47,7 @@ export function ImageBlockView({ block, onLongPress }: BlockViewProps<'image'>) 
         <Notice
           icon={CloudAlert}
           message="This image couldn't be uploaded, so only you can see it."
-          actions={[{ label: 'Retry', onPress: transfer.retry }]}
+          actions={[{ label: 'Try again', onPress: transfer.retry }]}
         />
       )}
       {payload.caption ? (
@@ -72,7 +72,7 @@ function MissingImage({ status, retry }: ReturnType<typeof useImageTransfer>) {
   if (status === 'failed') {
     return (
       <ImagePlaceholder icon={ImageOff} message="This image couldn't be downloaded">
-        <TextButton label="Retry" icon={RotateCw} onPress={retry} />
+        <TextButton label="Try again" icon={RotateCw} onPress={retry} />
       </ImagePlaceholder>
     );
   }

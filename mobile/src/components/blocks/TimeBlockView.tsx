@@ -23,7 +23,7 @@ export function TimeBlockView({ block, hasTimeRange, onEdit, onLongPress }: Time
           {formatter.formatTimeRange(block.payload)}
         </Text>
       )}
-      {text ? <Text>{text}</Text> : <Text color="textSecondary">Add what’s happening</Text>}
+      {text ? <Text>{text}</Text> : <Text color="textSecondary">Add what's happening</Text>}
     </BlockBody>
   );
 }

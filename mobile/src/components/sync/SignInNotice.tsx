@@ -29,7 +29,7 @@ export function SignInNotice({ trip }: { trip: Trip }) {
     try {
       await keepPrivateCopy(runtime, trip.id);
     } catch {
-      showToast("Couldn't save the copy. Free up some storage and try again.");
+      showToast("The copy couldn't be saved. Free up some storage and try again.");
       return;
     }
     navigation.popTo('Tabs');

@@ -67,16 +67,14 @@ function buildConfirmation(runtime: AppRuntime): DialogOptions<'keepCopies' | 'd
   const ownedTrips = listOwnedTrips(runtime);
   const hasOwnedTrips = ownedTrips.length > 0;
   const ownedTitles = ownedTrips.map(({ trip }) => `“${trip.title}”`);
-  const hasUnsentChanges = listAccountTrips(runtime).some(
-    document => !ownedTrips.includes(document) && countUnsentChanges(document) > 0,
-  );
+  const joinedTrips = listAccountTrips(runtime).filter(document => !ownedTrips.includes(document));
+  const hasUnsentChanges = joinedTrips.some(document => countUnsentChanges(document) > 0);
+  const unsentWarning = hasUnsentChanges ? ", and lose the changes that haven't synced" : '';
   const paragraphs = [
     `This erases the account ${runtime.session.state.getState().user?.email} and can't be undone. Your private trips stay.`,
     hasOwnedTrips &&
       `The trips that you own are deleted for every member: ${ownedTitles.join(', ')}. You can keep private copies.`,
-    hasUnsentChanges
-      ? "You leave the trips that you joined, and lose the changes that haven't synced."
-      : 'You leave the trips that you joined.',
+    joinedTrips.length > 0 && `You leave the trips that you joined${unsentWarning}.`,
   ];
   return {
     title: 'Delete your account?',

@@ -101,7 +101,7 @@ export function TimeEditor({ params, initialPayload }: BlockEditorProps<'time'>)
       <TextField
         control={form.control}
         name="text"
-        label="What’s happening"
+        label="What's happening"
         placeholder="Lunch at the market"
         lengthLimit={MAX_LENGTH.timeText}
         multiline

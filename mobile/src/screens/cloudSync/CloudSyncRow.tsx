@@ -1,20 +1,17 @@
 import Cloud from 'lucide-react-native/icons/cloud';
-import { useWindowDimensions } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { joinMetadata } from '../../domain/formatting';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useAppNavigation } from '../../navigation/routes';
 import { STATUS_DESCRIPTIONS } from './statusDescriptions';
 import { useCloudState } from './useCloudState';
 
-/** Larger text needs the row's full width, so the badge's label moves into the subtitle. */
-const MAX_BADGE_FONT_SCALE = 1.3;
-
 export function CloudSyncRow() {
   const navigation = useAppNavigation();
-  const hasBadge = useWindowDimensions().fontScale <= MAX_BADGE_FONT_SCALE;
+  const hasBadge = !useIsTextLarge();
   const { status, skippedDocuments, lastSyncText } = useCloudState();
   const { badge, tone, summary = lastSyncText } = STATUS_DESCRIPTIONS[status];
   const isIncomplete = status === 'upToDate' && skippedDocuments.length > 0;
@@ -24,7 +21,9 @@ export function CloudSyncRow() {
       title="iCloud sync"
       subtitle={hasBadge ? summary : joinMetadata(label, summary)}
       leading={<IconTile icon={Cloud} />}
-      trailing={hasBadge && <Badge label={label} tone={isIncomplete ? 'warning' : tone} />}
+      trailing={
+        hasBadge ? <Badge label={label} tone={isIncomplete ? 'warning' : tone} /> : undefined
+      }
       onPress={() => navigation.navigate('CloudSync')}
     />
   );

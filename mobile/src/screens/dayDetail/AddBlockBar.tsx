@@ -1,7 +1,7 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { memo } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAddBlock } from '../../components/blocks';
 import { BLOCK_KIND_ICONS } from '../../components/blocks/blockKindIcons';
@@ -11,7 +11,10 @@ import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
 import { BLOCK_KIND_LABELS } from '../../domain/blockDescriptions';
 import { BLOCK_KINDS } from '../../domain/payloads';
-import { createThemedStyles, fonts, MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../theme';
+import { createThemedStyles, fonts, radii, shadows, spacing } from '../../theme';
+
+/** Below this width, seven full-size tiles would touch each other. */
+const MIN_REGULAR_WIDTH = 360;
 
 interface AddBlockBarProps {
   tripId: string;
@@ -21,6 +24,7 @@ interface AddBlockBarProps {
 export const AddBlockBar = memo(function AddBlockBar({ tripId, dayId }: AddBlockBarProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_WIDTH;
   const { openEmptyEditor, pasteBlock } = useAddBlock(tripId, dayId);
 
   return (
@@ -31,25 +35,25 @@ export const AddBlockBar = memo(function AddBlockBar({ tripId, dayId }: AddBlock
         </Text>
         <TextButton label="Paste" icon={ClipboardPaste} onPress={pasteBlock} />
       </View>
-      {/* The kinds fit every phone, and scroll at large text sizes. */}
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.kinds}>
+      <View style={[styles.kinds, isNarrow && styles.narrowKinds]}>
         {BLOCK_KINDS.map(kind => (
           <Touchable
             key={kind}
             aria-label={`Add ${kind}`}
             onPress={() => openEmptyEditor(kind)}
             style={styles.kind}>
-            <IconTile icon={BLOCK_KIND_ICONS[kind]} size={40} />
-            <Text variant="caption" color="textSecondary" style={styles.kindLabel}>
+            <IconTile icon={BLOCK_KIND_ICONS[kind]} size={isNarrow ? 36 : 40} />
+            {/* As in a tab bar, the labels keep their size so that every kind stays in view. */}
+            <Text
+              variant="caption"
+              color="textSecondary"
+              allowFontScaling={false}
+              style={[styles.kindLabel, isNarrow && styles.narrowKindLabel]}>
               {BLOCK_KIND_LABELS[kind]}
             </Text>
           </Touchable>
         ))}
-      </ScrollView>
+      </View>
     </View>
   );
 });
@@ -69,7 +73,9 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'space-between',
     paddingHorizontal: 20,
   },
-  kinds: { flexGrow: 1, justifyContent: 'space-evenly' },
-  kind: { alignItems: 'center', gap: 2, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 2 },
+  kinds: { flexDirection: 'row', paddingHorizontal: spacing.sm },
+  narrowKinds: { paddingHorizontal: spacing.xs },
+  kind: { flex: 1, alignItems: 'center', gap: 2 },
   kindLabel: { fontFamily: fonts.medium, fontSize: 11, letterSpacing: -0.2 },
+  narrowKindLabel: { fontSize: 10 },
 }));

@@ -109,7 +109,7 @@ describe('a PDF export', () => {
   it.each([
     [/took too long/, new PdfTimeoutError()],
     [/free storage/, new PdfWriteError()],
-    [/couldn’t be built/, new Error('Layout failed')],
+    [/couldn't be built/, new Error('Layout failed')],
   ])('explains a failure with %s', async (expected, error) => {
     const { pdfRenderer } = await renderSheet();
     pdfRenderer.renderPdf.mockRejectedValue(error);

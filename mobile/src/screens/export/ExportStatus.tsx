@@ -47,7 +47,7 @@ function PdfDescription({ outline }: { outline: Outline }) {
   const { missingCount } = findPrintImages(outline, storedUris);
   if (missingCount > 0) {
     const images = formatCount(missingCount, 'image');
-    const message = `A placeholder will print for ${images} that this device hasn’t downloaded yet.`;
+    const message = `A placeholder will print for ${images} that this device hasn't downloaded yet.`;
     return <Notice icon={ImageOff} message={message} />;
   }
   return (

@@ -39,7 +39,7 @@ describe('PdfPreviewScreen', () => {
 
     await pressButton('Export');
 
-    expect(screen.getByText('The share sheet couldn’t be opened.')).toBeOnTheScreen();
+    expect(screen.getByText("The share sheet couldn't be opened.")).toBeOnTheScreen();
   });
 
   it('loads the file again after an error', async () => {

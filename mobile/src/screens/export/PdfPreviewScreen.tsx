@@ -42,7 +42,7 @@ export function PdfPreviewScreen({ route }: ScreenProps<'PdfPreview'>) {
           icon={FileX}
           tone="warning"
           title="No preview"
-          message="The pages couldn’t be shown here. You can still export the PDF.">
+          message="The pages couldn't be shown here. You can still export the PDF.">
           <Button label="Try again" tone="surface" onPress={() => setHasError(false)} />
         </EmptyState>
       ) : (

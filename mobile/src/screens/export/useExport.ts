@@ -39,7 +39,7 @@ export function useExport(outline: Outline) {
 
     async copyText() {
       await services.clipboard.writeText(buildPlainText(outline, formatter));
-      showToast('Copied');
+      showToast('Plan copied');
     },
 
     /** Cancels the PDF in progress, and clears the last failure. */

@@ -50,7 +50,7 @@ function getFailureMessage(error: unknown): string {
     return 'The PDF took too long to build. One day at a time is quicker.';
   }
   if (error instanceof PdfWriteError) {
-    return 'The PDF couldn’t be saved. Check that this device has free storage.';
+    return "The PDF couldn't be saved. Check that this device has free storage.";
   }
-  return 'The PDF couldn’t be built.';
+  return "The PDF couldn't be built.";
 }

@@ -18,7 +18,7 @@ export function useShareSheet() {
     } catch (error) {
       void crashLog.recordError(error);
       setFailure({
-        message: 'The share sheet couldn’t be opened.',
+        message: "The share sheet couldn't be opened.",
         onRetry: () => openShareSheet(shareContent),
       });
     }

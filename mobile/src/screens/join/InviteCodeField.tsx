@@ -63,6 +63,7 @@ export function InviteCodeField({ text, isConfirmed, onChange }: InviteCodeField
         autoCorrect={false}
         autoFocus={text === ''}
         enterKeyHint="done"
+        maxFontSizeMultiplier={1.4}
         placeholder="XXXX XXXX"
         value={text}
         hasError={error !== null}
@@ -79,7 +80,7 @@ export function InviteCodeField({ text, isConfirmed, onChange }: InviteCodeField
 function describeInvalidText(text: string): string {
   return text.includes('/')
     ? "This link doesn't contain an invite code"
-    : 'A code has 8 letters and digits, and never 0, O, 1, I or L';
+    : 'A code has 8 letters and digits, but no zero, one, O, I or L';
 }
 
 const styles = StyleSheet.create({

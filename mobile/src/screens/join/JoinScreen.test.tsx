@@ -78,7 +78,7 @@ describe('a code', () => {
   });
 
   it.each([
-    ['K7QM 4XP0', 'A code has 8 letters and digits, and never 0, O, 1, I or L'],
+    ['K7QM 4XP0', 'A code has 8 letters and digits, but no zero, one, O, I or L'],
     ['https://example.com/lisbon', "This link doesn't contain an invite code"],
     ['K7QM 4XPD', 'No invite has this code'],
   ])('%j is refused with its reason', async (text, expected) => {

@@ -1,9 +1,11 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Text } from '../../components/Text';
 import { countRetentionDaysLeft, RETENTION_DAY_COUNT } from '../../domain/retention';
 import { useNow } from '../../hooks/useNow';
+import { spacing } from '../../theme';
 import { DeletedTripCard } from './DeletedTripCard';
 import { SettingsPage } from './SettingsPage';
 import { useDeletedTrips } from './useDeletedTrips';
@@ -18,7 +20,7 @@ export function RecentlyDeletedScreen() {
       {documents.length === 0 ? (
         <EmptyState icon={ArchiveRestore} title="Nothing to restore" message={EXPLANATION} />
       ) : (
-        <Text variant="secondary" color="textSecondary">
+        <Text variant="secondary" color="textSecondary" style={styles.explanation}>
           {EXPLANATION}
         </Text>
       )}
@@ -32,3 +34,7 @@ export function RecentlyDeletedScreen() {
     </SettingsPage>
   );
 }
+
+const styles = StyleSheet.create({
+  explanation: { paddingHorizontal: spacing.xs },
+});

@@ -33,7 +33,7 @@ export function InviteCard({ trip, invite }: InviteCardProps) {
     try {
       await shareSheet.shareText(formatInviteMessage(invite, trip.title));
     } catch {
-      showToast("Couldn't open the share sheet. Copy the code instead.");
+      showToast("The share sheet couldn't be opened. Copy the code instead.");
     }
   }
 

@@ -32,7 +32,7 @@ const TERMS = [
   {
     icon: Lock,
     title: 'Your other trips stay private',
-    message: 'They are never sent to our server.',
+    message: 'They stay on this device and in your iCloud.',
   },
 ];
 
@@ -51,7 +51,7 @@ export function ShareConsent({ trip }: { trip: Trip }) {
 
   return (
     <>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <ShareHero trip={trip} title="Plan it together" />
         <RowGroup>
           {TERMS.map(term => (

@@ -35,7 +35,7 @@ describe('a failed write', () => {
     const { services, setItem } = await addDayWithFullStorage();
     setItem.mockRestore();
 
-    await pressButton('Retry');
+    await pressButton('Try again');
 
     const { tripStore } = await loadTestRuntime({ services });
     expect(tripStore.listDocuments()[0].days).toHaveLength(4);

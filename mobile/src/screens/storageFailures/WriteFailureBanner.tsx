@@ -28,7 +28,7 @@ export function WriteFailureBanner({ children }: { children: ReactNode }) {
           <Notice
             icon={SaveOff}
             message="Your latest changes aren't saved yet. Free up storage before you quit."
-            actions={[{ label: 'Retry', onPress: retryWrites }]}
+            actions={[{ label: 'Try again', onPress: retryWrites }]}
           />
         </View>
       )}

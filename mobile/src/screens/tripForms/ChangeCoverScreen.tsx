@@ -20,7 +20,7 @@ export function ChangeCoverScreen({ route }: ScreenProps<'ChangeCover'>) {
   }
 
   return (
-    <Sheet title="Change cover" height="content">
+    <Sheet title="Change cover" height="content" closeButtonEdge="trailing">
       <CoverPicker selectedEmoji={selectedEmoji} onSelect={selectCover} />
     </Sheet>
   );

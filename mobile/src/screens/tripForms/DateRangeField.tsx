@@ -131,5 +131,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: MIN_TOUCH_SIZE,
   },
-  hint: { flexShrink: 1 },
+  hint: { flexShrink: 1, paddingVertical: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { formatCount, type Formatter, joinMetadata } from '../../domain/formatting';
 import { findTodayPlan, type TodayPlan } from '../../domain/today';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTripSelector } from '../../hooks/useTripSelector';
 import { useAppNavigation } from '../../navigation/routes';
@@ -33,6 +34,7 @@ function describePlan(
 export function TodayRow({ tripId, now }: TodayRowProps) {
   const { formatter } = useRuntime();
   const navigation = useAppNavigation();
+  const isTextLarge = useIsTextLarge();
   const plan = useTripSelector(tripId, document => findTodayPlan(document, now));
   if (!plan) {
     return null;
@@ -42,7 +44,7 @@ export function TodayRow({ tripId, now }: TodayRowProps) {
 
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
+      <View style={[styles.text, isTextLarge && styles.fullWidth]}>
         <Text variant="label" color="accentText">
           {caption}
         </Text>
@@ -70,4 +72,5 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
   },
   text: { flexGrow: 1, flexBasis: 130 },
+  fullWidth: { flexBasis: '100%' },
 });

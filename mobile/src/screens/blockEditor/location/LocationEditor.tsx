@@ -84,6 +84,7 @@ export function LocationEditor({ params, initialPayload }: BlockEditorProps<'loc
         control={form.control}
         name="name"
         label="Name"
+        placeholder="Our hotel"
         lengthLimit={MAX_LENGTH.locationName}
         autoCapitalize="words"
         autoComplete="off"
@@ -95,6 +96,7 @@ export function LocationEditor({ params, initialPayload }: BlockEditorProps<'loc
         control={form.control}
         name="address"
         label="Address (optional)"
+        placeholder="Street and number"
         lengthLimit={MAX_LENGTH.locationAddress}
         autoCapitalize="words"
         autoComplete="street-address"
@@ -106,6 +108,7 @@ export function LocationEditor({ params, initialPayload }: BlockEditorProps<'loc
         control={form.control}
         name="note"
         label="Note (optional)"
+        placeholder="Opening hours, a door code…"
         lengthLimit={MAX_LENGTH.locationNote}
         multiline
       />
