@@ -1,6 +1,5 @@
 import { launchApp } from './support/app';
 import { expect, test } from './support/fixtures';
-import { getCenter } from './support/gestures';
 import { createTrip, openDay } from './support/trips';
 
 test('the day strip centres each day that is selected', async ({ page }) => {
@@ -12,6 +11,8 @@ test('the day strip centres each day that is selected', async ({ page }) => {
     const chip = page.getByRole('tab', { name });
     await chip.click();
 
-    await expect.poll(async () => (await getCenter(chip)).x).toBe(page.viewportSize().width / 2);
+    await expect
+      .poll(() => chip.boundingBox().then(({ x, width }) => x + width / 2))
+      .toBe(page.viewportSize().width / 2);
   }
 });

@@ -1,7 +1,7 @@
-import { launchApp, pressButton } from '../e2e/support/app';
+import { launchApp, openTab, pressButton } from '../e2e/support/app';
 import { openTrip, selectTripAction } from '../e2e/support/trips';
 import { NOW } from '../test/builders';
-import { launchSamples, openTab, scrollScreen, waitForText } from './support/actions';
+import { launchSamples, scrollScreen, waitForText } from './support/actions';
 import { test } from './support/fixtures';
 
 /** The text that each `?icloud=` state shows once its first sync pass has ended. */

@@ -132,8 +132,11 @@ test('offline edit and conflict', async ({ page, context, openDevice, captureScr
   await captureScreen('conflict-editor', editor);
 
   await pressButton(editor, 'Discard');
+  await pressButton(editor, 'Add text');
   await selectDayAction(page, 'Delete day');
   await pressButton(page.getByRole('alertdialog'), 'Delete day');
-  await waitForText(editor, 'This day was deleted');
+  await editor.getByRole('alert').waitFor();
+  await captureScreen('day-deleted-editor', editor);
+  await pressButton(editor, 'Close');
   await captureScreen('day-deleted', editor);
 });

@@ -9,10 +9,6 @@ export async function launchSamples(page: Page) {
   await waitForText(page, 'Bangkok');
 }
 
-export function openTab(page: Page, name: 'Trips' | 'Settings') {
-  return page.getByRole('tab', { name }).click();
-}
-
 export function waitForText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true }).first().waitFor();
 }
