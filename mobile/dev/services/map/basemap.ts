@@ -38,6 +38,8 @@ export class Basemap {
     container.dataset.idle = 'false';
     this.map.on('render', () => (container.dataset.idle = 'false'));
     this.map.on('idle', () => (container.dataset.idle = String(this.hasDetail)));
+    // Without another frame, no `idle` event follows a failed tile.
+    this.map.on('error', () => this.map.triggerRepaint());
   }
 
   async moveCamera(camera: MapCamera, isAnimated: boolean): Promise<void> {

@@ -64,6 +64,7 @@ export function Dialog<Value extends string>({
               tone={tone}
               size="large"
               onPress={() => onClose(value)}
+              style={styles.choice}
             />
           ))}
           <Button label={cancelLabel} tone="muted" size="large" onPress={() => onClose(null)} />
@@ -92,5 +93,6 @@ const useStyles = createThemedStyles(colors => ({
     boxShadow: shadows.floating,
   },
   content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  choice: { paddingHorizontal: spacing.md },
   choices: { gap: spacing.sm, paddingHorizontal: spacing.xl },
 }));

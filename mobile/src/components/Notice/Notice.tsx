@@ -8,11 +8,13 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+const MAX_SHORT_MESSAGE_LENGTH = 70;
+
 interface NoticeProps {
   icon: LucideIcon;
   message: string;
   tone?: Tone;
-  /** One action sits beside the message, unless the text is large; several sit below it. */
+  /** They sit below the message. A single one sits beside a short message of regular size. */
   actions?: { label: string; onPress: () => void }[];
   style?: StyleProp<ViewStyle>;
 }
@@ -21,7 +23,8 @@ interface NoticeProps {
 export function Notice({ icon, message, tone = 'warning', actions = [], style }: NoticeProps) {
   const { colors } = useTheme();
   const { background, foreground } = tones[tone];
-  const isActionInline = !useIsTextLarge() && actions.length === 1;
+  const isActionInline =
+    !useIsTextLarge() && actions.length === 1 && message.length <= MAX_SHORT_MESSAGE_LENGTH;
   useAnnouncement(message);
 
   const buttons = actions.map(({ label, onPress }) => (
