@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 
 import { type ColorName, useTheme } from '../../theme';
 
@@ -8,7 +9,12 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ icon: Glyph, color = 'textPrimary', size = 20 }: IconProps) {
+/** Memoized, because each of an icon's SVG shapes is a component. */
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'textPrimary',
+  size = 20,
+}: IconProps) {
   const { colors } = useTheme();
   return <Glyph aria-hidden color={colors[color]} size={size} style={{ flexShrink: 0 }} />;
-}
+});
