@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 
 import type { GeoPoint } from '../domain/geo';
-import type { MapCamera } from '../services/mapView';
 import type { BlockKind } from '../domain/payloads';
 import type { Block } from '../domain/records';
 import type { ClipboardContent } from '../services/clipboard';
+import type { MapCamera } from '../services/mapView';
 import type { SharedFile } from '../services/shareSheet';
 
 /** A `dayId` of `null` means Trip Info. `block` is the version that the editor opens. */

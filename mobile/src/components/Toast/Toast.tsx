@@ -1,6 +1,6 @@
 import { AccessibilityInfo, View } from 'react-native';
-import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
 
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
 import { Text } from '../Text';
