@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -27,6 +27,7 @@ export function Dialog<Value extends string>({
   onClose,
 }: DialogProps<Value>) {
   const styles = useStyles();
+  const scrollView = useRef<ScrollView>(null);
   useAnnouncement(title);
 
   useEffect(() => {
@@ -48,13 +49,19 @@ export function Dialog<Value extends string>({
       <View style={styles.card}>
         {/* Only the text scrolls, so that the choices stay in view. */}
         <ScrollView
+          ref={scrollView}
+          onContentSizeChange={() => scrollView.current?.flashScrollIndicators()}
           tabIndex={0}
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}>
           <Text role="heading" variant="heading">
             {title}
           </Text>
-          {message ? <Text color="textSecondary">{message}</Text> : null}
+          {message ? (
+            <Text color="textSecondary" maxFontSizeMultiplier={1.4}>
+              {message}
+            </Text>
+          ) : null}
         </ScrollView>
         <View style={styles.choices}>
           {choices.map(({ label, value, tone }) => (

@@ -8,6 +8,7 @@ import { type EdgeInsets, useSafeAreaInsets } from 'react-native-safe-area-conte
 import { IconButton } from '../../components/IconButton';
 import { MapsAppButton } from '../../components/MapsAppButton';
 import { getViewBounds } from '../../domain/mapGeometry';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { type MapCamera, type MapMarker, PLACE_ZOOM } from '../../services/mapView';
 import { spacing } from '../../theme';
 import { MapScreenLayout } from './MapScreenLayout';
@@ -16,6 +17,8 @@ import { StopSummary } from './StopSummary';
 
 /** Keeps whole pins clear of the header, the card and the screen's sides. */
 const CLEARANCE = { top: 130, bottom: 230, side: 44 };
+/** How much taller the card is with large text. */
+const LARGE_TEXT_CLEARANCE = 120;
 
 interface StopMapProps {
   title: string;
@@ -23,7 +26,9 @@ interface StopMapProps {
 }
 
 export function StopMap({ title, stops }: StopMapProps) {
-  const insets = useSafeAreaInsets();
+  const safeArea = useSafeAreaInsets();
+  const extraClearance = useIsTextLarge() ? LARGE_TEXT_CLEARANCE : 0;
+  const insets = { ...safeArea, bottom: safeArea.bottom + extraClearance };
   const [camera, setCamera] = useState(() => fitStops(stops, insets));
   const [selectedBlockId, setSelectedBlockId] = useState<string>();
   const selectedStop = stops.find(stop => stop.blockId === selectedBlockId) ?? stops[0];
