@@ -1,7 +1,11 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import { type ChecklistItemDraft, checklistItemSchema, payloadSchemas } from '../../../domain/payloads';
+import {
+  type ChecklistItemDraft,
+  checklistItemSchema,
+  payloadSchemas,
+} from '../../../domain/payloads';
 import { buildOptionalTextSchema } from '../formSchemas';
 
 const itemSchema = z.object({
