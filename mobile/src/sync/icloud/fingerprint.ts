@@ -19,20 +19,27 @@ export function getFingerprint(document: CloudDocument): number {
 
 function hashTimestamps({ trip, days, blocks, tombstones }: CloudDocument): number {
   let hash = 0;
-  function addTimestamps(...timestamps: Timestamp[]): void {
-    for (const timestamp of timestamps) {
-      hash = (hash * HASH_MULTIPLIER + Date.parse(timestamp)) % HASH_MODULUS;
+  let lastTimestamp: Timestamp = '';
+  let timeMs = 0;
+  function addTimestamp(timestamp: Timestamp): void {
+    // Parsing is most of the cost, and a record's unchanged fields share its creation time.
+    if (timestamp !== lastTimestamp) {
+      lastTimestamp = timestamp;
+      timeMs = Date.parse(timestamp);
     }
+    hash = (hash * HASH_MULTIPLIER + timeMs) % HASH_MODULUS;
   }
 
-  addTimestamps(trip.updatedAt, trip.datesUpdatedAt, trip.deletionUpdatedAt);
-  days.forEach(day => addTimestamps(day.updatedAt, day.positionUpdatedAt));
-  tombstones.forEach(tombstone => addTimestamps(tombstone.deletedAt));
+  [trip.updatedAt, trip.datesUpdatedAt, trip.deletionUpdatedAt].forEach(addTimestamp);
+  days.forEach(day => [day.updatedAt, day.positionUpdatedAt].forEach(addTimestamp));
+  tombstones.forEach(tombstone => addTimestamp(tombstone.deletedAt));
   for (const block of blocks) {
-    addTimestamps(block.updatedAt, block.positionUpdatedAt);
-    addTimestamps(block.dayIdUpdatedAt, block.pinUpdatedAt);
+    addTimestamp(block.updatedAt);
+    addTimestamp(block.positionUpdatedAt);
+    addTimestamp(block.dayIdUpdatedAt);
+    addTimestamp(block.pinUpdatedAt);
     if (block.kind === 'checklist') {
-      block.payload.items.forEach(item => addTimestamps(item.doneUpdatedAt));
+      block.payload.items.forEach(item => addTimestamp(item.doneUpdatedAt));
     }
   }
   return hash;
