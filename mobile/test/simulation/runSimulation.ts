@@ -93,6 +93,9 @@ async function runEvent(
     case 'toggleNetwork':
       return network.setConnected(!network.isConnected());
     case 'restartApp':
+      // An edit is stored in the next task. A response that is stored later is lost with the app.
+      jest.advanceTimersByTime(0);
+      await flushPromises();
       await backend.disconnectApp(client);
       return client.launchApp();
     case 'skewClock':

@@ -29,11 +29,14 @@ export class SimulatedClient {
 
   /** Launches the app from the device's storage, terminating it first if it is running. */
   async launchApp() {
-    // No timer fires between two events, and an edit's write starts from one.
-    await this.runtime?.tripStore.flushWrites();
     this.terminateApp();
-    this.runtime = await loadRuntime(this.services);
-    this.stopFunctions = [startRuntime(this.runtime), this.runtime.serverSync.watchTrip(TRIP_ID)];
+    const lifetime = new AbortController();
+    this.runtime = await loadRuntime(bindToLifetime(this.services, lifetime.signal));
+    this.stopFunctions = [
+      () => lifetime.abort(),
+      startRuntime(this.runtime),
+      this.runtime.serverSync.watchTrip(TRIP_ID),
+    ];
   }
 
   terminateApp() {
@@ -52,4 +55,21 @@ export class SimulatedClient {
   editTrip(edit: TripEdit) {
     return this.runtime.tripStore.editTrip(TRIP_ID, edit);
   }
+}
+
+/**
+ * Blocks writes and requests once `signal` is aborted. A terminated runtime's timers still fire
+ * in this process, whereas those of a terminated app do not.
+ */
+function bindToLifetime(services: FakeServices, signal: AbortSignal) {
+  const { storage, serverTransport } = services;
+  const guardCall =
+    call =>
+    (...args) =>
+      signal.aborted ? new Promise(() => {}) : call(...args);
+  return {
+    ...services,
+    storage: { ...storage, setItem: guardCall(storage.setItem) },
+    serverTransport: { ...serverTransport, httpAdapter: guardCall(serverTransport.httpAdapter) },
+  };
 }
