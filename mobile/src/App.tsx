@@ -8,6 +8,16 @@ import { ErrorScreen } from './screens/errors/ErrorScreen';
 import type { AppServices } from './services/appServices';
 import { CrashLog } from './store/crashLog';
 
+// Android mounts the app again when it recreates the activity. With a second runtime, a late
+// response to the first one would overwrite newer edits in storage.
+const loadedRuntimes = new WeakMap<AppServices, AppRuntime>();
+
+async function loadRuntimeOnce(services: AppServices): Promise<AppRuntime> {
+  const runtime = loadedRuntimes.get(services) ?? (await loadRuntime(services));
+  loadedRuntimes.set(services, runtime);
+  return runtime;
+}
+
 interface AppProps {
   services: AppServices;
   /** Called once there is a screen to show in place of the launch screen. */
@@ -22,7 +32,7 @@ export function App({ services, onReady }: AppProps) {
       onReady?.();
       return;
     }
-    loadRuntime(services).then(setRuntime, async error => {
+    loadRuntimeOnce(services).then(setRuntime, async error => {
       await new CrashLog(services).recordError(error);
       setRuntime('failed');
     });
